@@ -1,0 +1,53 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Sheet } from '../components/ui';
+import type { DatePickerProps } from '../services/device';
+import { colors } from '../theme';
+import { formatLocalDate, parseLocalDate } from './localDate';
+
+export function IosDatePicker({
+  title,
+  value,
+  minimumDate,
+  locale,
+  onSelect,
+  onDismiss,
+}: DatePickerProps): ReactElement {
+  const { t } = useTranslation();
+  // UIDatePicker clamps an earlier `value` to `minimumDate` without a change event.
+  const [selectedDate, setSelectedDate] = useState(
+    value < minimumDate ? minimumDate : value
+  );
+
+  return (
+    <Sheet
+      isOpen
+      title={title}
+      onClose={onDismiss}
+      footer={
+        <Button
+          label={t('common.done')}
+          onPress={() => onSelect(selectedDate)}
+        />
+      }
+    >
+      <DateTimePicker
+        mode="date"
+        display="inline"
+        themeVariant="dark"
+        accentColor={colors.accent}
+        locale={locale}
+        value={parseLocalDate(selectedDate)}
+        minimumDate={parseLocalDate(minimumDate)}
+        onValueChange={(_event, date) => setSelectedDate(formatLocalDate(date))}
+        style={styles.picker}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+});

@@ -1,0 +1,2 @@
+export { createNativeDevice } from './createNativeDevice';
+export { parseSettings } from './settings';

@@ -1,0 +1,8 @@
+import 'react-native-get-random-values';
+
+// Defined by the import above; Hermes has no Web Crypto.
+declare const crypto: { getRandomValues(array: Uint8Array): Uint8Array };
+
+export function getRandomBytes(byteCount: number): Uint8Array {
+  return crypto.getRandomValues(new Uint8Array(byteCount));
+}
