@@ -40,6 +40,7 @@ function runMetro(
       '--minify=false',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
+      `--assets-dest=${path.dirname(bundlePath)}`,
     ],
     { cwd: PROJECT_ROOT, stdio: ['ignore', 'ignore', 'inherit'] }
   );

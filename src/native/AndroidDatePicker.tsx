@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
+import { toLocalDate, toPlainDate } from '../../domain';
 import type { DatePickerProps } from '../services/device';
-import { formatLocalDate, parseLocalDate } from './localDate';
 
 /**
  * Uses the imperative API, because the library's component resets the open
@@ -19,9 +19,9 @@ export function AndroidDatePicker({
   useEffect(() => {
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: parseLocalDate(value),
-      minimumDate: parseLocalDate(minimumDate),
-      onValueChange: (_event, date) => handleSelect(formatLocalDate(date)),
+      value: toLocalDate(value),
+      minimumDate: toLocalDate(minimumDate),
+      onValueChange: (_event, date) => handleSelect(toPlainDate(date)),
       onDismiss: () => handleDismiss(),
       onError: () => handleDismiss(),
     });

@@ -2,10 +2,10 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { toLocalDate, toPlainDate } from '../../domain';
 import { Button, Sheet } from '../components/ui';
 import type { DatePickerProps } from '../services/device';
 import { colors } from '../theme';
-import { formatLocalDate, parseLocalDate } from './localDate';
 
 export function IosDatePicker({
   title,
@@ -39,9 +39,9 @@ export function IosDatePicker({
         themeVariant="dark"
         accentColor={colors.accent}
         locale={locale}
-        value={parseLocalDate(selectedDate)}
-        minimumDate={parseLocalDate(minimumDate)}
-        onValueChange={(_event, date) => setSelectedDate(formatLocalDate(date))}
+        value={toLocalDate(selectedDate)}
+        minimumDate={toLocalDate(minimumDate)}
+        onValueChange={(_event, date) => setSelectedDate(toPlainDate(date))}
         style={styles.picker}
       />
     </Sheet>
