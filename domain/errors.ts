@@ -55,7 +55,6 @@ export type ErrorCode =
   | 'already_decided'
   | 'user_changed'
   | 'own_entitlement'
-  | 'last_administrator'
   | 'server_busy'
   // The codes below originate in the app.
   | 'invalid_credentials'

@@ -12,7 +12,8 @@ import {
   userIdSchema,
 } from '../input/fieldSchemas';
 import { MAX_BATCH_SIZE } from '../limits';
-import { DECISIONS } from '../records/payment';
+import type { Decimal } from '../money/amounts';
+import { DECISIONS, type Payment } from '../records/payment';
 import {
   idTokenSchema,
   proofSchema,
@@ -73,6 +74,8 @@ export const INPUT_SCHEMAS = {
       tokenProofSchema,
       signatureProofSchema.extend({ challenge: id }),
     ]),
+    /** The key on this device, which is removed if it is another user's. */
+    enrolledKeyId: id.nullish(),
     device: z.strictObject({
       id,
       name: nameSchema,
@@ -120,7 +123,6 @@ export const INPUT_SCHEMAS = {
   }),
   disableBiometrics: z.strictObject({}),
   changePassword: z.strictObject({
-    requestId: id,
     newPassword: newPasswordSchema,
     proof: tokenProofSchema.nullish(),
   }),
@@ -129,9 +131,8 @@ export const INPUT_SCHEMAS = {
 
   savePayment: z.strictObject({
     requestId: id,
-    paymentId: id,
-    /** Null creates the payment. */
-    version: version.nullable(),
+    /** Null creates a payment. */
+    draft: z.strictObject({ paymentId: id, version }).nullable(),
     fields: paymentFields,
     submit: z.boolean(),
   }),
@@ -179,3 +180,18 @@ export type OperationInput<Name extends OperationName> = z.infer<
   (typeof INPUT_SCHEMAS)[Name]
 >;
 export type DecisionItem = z.infer<typeof decisionItem>;
+
+export function toDecisionItem(
+  payment: Payment,
+  typedAmount: Decimal | null
+): DecisionItem {
+  const { id: paymentId, amount, currency, beneficiaryAccount } = payment;
+  return {
+    paymentId,
+    version: payment.version,
+    amount,
+    currency,
+    beneficiaryAccount,
+    typedAmount,
+  };
+}

@@ -1,4 +1,4 @@
-import { stringify } from 'safe-stable-stringify';
+import stringify from 'safe-stable-stringify';
 import { z } from 'zod/v3';
 import { documentIdSchema } from '../input/fieldSchemas';
 
@@ -28,7 +28,9 @@ export type Proof = z.infer<typeof proofSchema>;
 
 /** Serializes a callable's input, without its proof, with sorted keys. */
 export function serializeRequest(operation: string, input: object): string {
-  return stringify({ operation, input: { ...input, proof: undefined } });
+  return String(
+    stringify({ operation, input: { ...input, proof: undefined } })
+  );
 }
 
 /** The message that a device key signs to step up. */

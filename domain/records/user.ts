@@ -34,7 +34,9 @@ export interface User extends Preferences {
   biometricEnabled: boolean;
   /** The only provider whose proofs count. Null while an activation is outstanding. */
   signInProvider: string | null;
-  /** When the user first set a credential. */
+  /** The single sign-on subject, or when the server last set the password. */
+  credentialId: string | null;
+  /** Null until the user sets their first credential. */
   activatedAt: Timestamp | null;
   /** The comparison code of the pending request. */
   requestCode: string | null;

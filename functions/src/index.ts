@@ -1,0 +1,54 @@
+import { initializeApp } from 'firebase-admin/app';
+import { onDocumentCreated } from 'firebase-functions/v2/firestore';
+import { setGlobalOptions } from 'firebase-functions/v2/options';
+import { createCallable } from './core/callable';
+import { createServerContext } from './core/context';
+import type { Receipt } from './core/records';
+import { writeNotifications } from './notifications/writeNotifications';
+import { OPERATIONS } from './operations';
+
+// Must match the app's functions region setting.
+setGlobalOptions({ region: 'europe-west1' });
+
+const context = createServerContext(initializeApp());
+
+const callables = Object.fromEntries(
+  Object.entries(OPERATIONS).map(([name, operation]) => [
+    name,
+    createCallable(context, operation),
+  ])
+);
+
+export const {
+  getSignInOptions,
+  createChallenge,
+  openSession,
+  requestAccess,
+  activateAccount,
+  closeSession,
+  requestRoles,
+  resolveRequest,
+  unlockSession,
+  refreshClaims,
+  enrollDevice,
+  disableBiometrics,
+  changePassword,
+  listDevices,
+  removeDevice,
+  savePayment,
+  cancelPayment,
+  decidePayments,
+  approveUserRequest,
+  rejectUserRequest,
+  addUser,
+  reissueActivationCode,
+  setUserRoles,
+  suspendUser,
+  reinstateUser,
+  signOutUser,
+} = callables;
+
+export const notifyOnReceipt = onDocumentCreated(
+  { document: 'receipts/{receiptId}', retry: true },
+  ({ data }) => data && writeNotifications(context, data.data() as Receipt)
+);
