@@ -1,0 +1,9 @@
+const nodeConfig = require('../support/jestNodeConfig');
+
+module.exports = {
+  ...nodeConfig,
+  testMatch: ['<rootDir>/test/{server,simulation}/**/*.test.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/closeAdminApps.ts'],
+  // The tests mostly wait for the emulators, so workers may outnumber cores.
+  maxWorkers: 3,
+};
