@@ -8,6 +8,7 @@ import {
   toDecisionItem,
   type Decision,
   type DecisionResult,
+  type OpenedSession,
   type OperationInput,
   type OperationName,
   type OperationOutput,

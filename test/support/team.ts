@@ -11,6 +11,7 @@ import {
 import { createAccount } from '../../functions/src/bank/accounts';
 import { importStatements } from '../../functions/src/bank/importStatements';
 import { getCollections } from '../../functions/src/core/collections';
+import { readDocuments } from './documents';
 
 export const PASSWORD = 'correct-horse-battery';
 export const TIME_ZONE = 'Europe/Berlin';
@@ -22,6 +23,14 @@ export function buildIban(index) {
     countryCode: 'DE',
     bban: `37040044${String(index).padStart(10, '0')}`,
   });
+}
+
+/** Skips a redundant write, which would wait for every transaction that reads the flag. */
+async function enableBiometricMarket(context) {
+  const settings = await getCollections(context.db).marketSettings.get();
+  if (!settings.get(`biometrics.${BIOMETRIC_MARKET}`)) {
+    await setMarketBiometrics(context, BIOMETRIC_MARKET, true);
+  }
 }
 
 /**
@@ -38,7 +47,7 @@ export async function createTeam(members = {}, options = {}) {
   const orgId = `org-${randomBytes(5).toString('hex')}`;
   const buildLogin = (userId) => ({ orgId, userId, password: PASSWORD });
 
-  await setMarketBiometrics(context, BIOMETRIC_MARKET, true);
+  await enableBiometricMarket(context);
   await createOrganization(context, {
     id: orgId,
     name: 'Test Company',
@@ -110,6 +119,15 @@ export async function createTeam(members = {}, options = {}) {
     async readPayment(paymentId) {
       return (await team.collections.payments.doc(paymentId).get()).data();
     },
+
+    async readUser(uid) {
+      return (await team.collections.users.doc(uid).get()).data();
+    },
+
+    readTrail: (paymentId) =>
+      readDocuments(
+        team.collections.getApprovals(paymentId).orderBy('version')
+      ),
   };
 
   team.account = hasAccount ? await team.addAccount() : null;
