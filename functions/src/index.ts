@@ -1,6 +1,9 @@
 import { initializeApp } from 'firebase-admin/app';
+import { warn } from 'firebase-functions/logger';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { updateRatesFromUrl } from './bank/rates';
 import { createCallable } from './core/callable';
 import { createServerContext } from './core/context';
 import type { Receipt } from './core/records';
@@ -52,3 +55,13 @@ export const notifyOnReceipt = onDocumentCreated(
   { document: 'receipts/{receiptId}', retry: true },
   ({ data }) => data && writeNotifications(context, data.data() as Receipt)
 );
+
+// Hourly, so that a failed update is retried without knowing when the source publishes.
+export const updateRates = onSchedule('15 * * * *', async () => {
+  const url = process.env.RATES_URL;
+  if (!url) {
+    warn('RATES_URL is not set, so the rates were not updated');
+    return;
+  }
+  await updateRatesFromUrl(context, url);
+});

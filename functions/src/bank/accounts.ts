@@ -45,6 +45,8 @@ export function createAccount(
       revision: 0,
       balanceSortKey: [],
       statementHashes: [],
+      deferredDebits: {},
+      deferredUntil: 0,
     });
     return account;
   });

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import {
+  listAmounts,
   sumByCurrency,
   type AmountsByCurrency,
-  type Money,
 } from '../../../domain';
 import type { ServerContext } from '../core/context';
 import { runTransaction } from '../core/transaction';
@@ -11,13 +11,19 @@ import { requireInTransaction } from './documents';
 import type { ImportPlan } from './planImport';
 import type { ResolvedStatement } from './resolveStatement';
 
-function subtractDebit(
-  debits: AmountsByCurrency,
-  { amount, currency }: Money
+/** Omits a currency whose total becomes zero. */
+function subtractAmounts(
+  totals: AmountsByCurrency,
+  amounts: AmountsByCurrency
 ): AmountsByCurrency {
-  const totals = sumByCurrency([{ amount: `-${amount}`, currency }], debits);
+  const negatedAmounts = listAmounts(amounts).map(({ amount, currency }) => ({
+    amount: `-${amount}`,
+    currency,
+  }));
   return Object.fromEntries(
-    Object.entries(totals).filter(([, total]) => !Big(total).eq(0))
+    Object.entries(sumByCurrency(negatedAmounts, totals)).filter(
+      ([, total]) => !Big(total).eq(0)
+    )
   );
 }
 
@@ -60,9 +66,13 @@ export function applyChanges(
             ...instruction,
             bookedAt: change.bookedAt,
           });
-          account.unbookedDebits = subtractDebit(
-            account.unbookedDebits,
-            instruction
+          state.deferredDebits = sumByCurrency(
+            [instruction],
+            state.deferredDebits
+          );
+          state.deferredUntil = Math.max(
+            state.deferredUntil,
+            change.includedAt
           );
           break;
         }
@@ -74,6 +84,14 @@ export function applyChanges(
           state.statementHashes = change.statementHashes;
           break;
       }
+    }
+    // Releasing a debit before the balance includes it would overstate what is available.
+    if ((account.updatedAt ?? 0) >= state.deferredUntil) {
+      account.unbookedDebits = subtractAmounts(
+        account.unbookedDebits,
+        state.deferredDebits
+      );
+      state.deferredDebits = {};
     }
     transaction.set(accountRef, account);
     transaction.set(stateRef, { ...state, revision: revision + 1 });

@@ -1,10 +1,14 @@
 import Big from 'big.js';
 import { groupBy, sortBy } from 'es-toolkit';
 import { isDeepStrictEqual } from 'node:util';
-import { toDecimal, type Account } from '../../../domain';
+import { toDecimal, type Account, type Timestamp } from '../../../domain';
 import { generateId } from '../core/crypto';
 import type { StoredMovement } from './records';
-import type { Entry, ResolvedStatement } from './resolveStatement';
+import {
+  isIncludedInBalance,
+  type Entry,
+  type ResolvedStatement,
+} from './resolveStatement';
 
 export interface MergeInput {
   statement: ResolvedStatement;
@@ -67,22 +71,32 @@ function sumAmounts(items: Pick<Entry, 'amount'>[]): Big {
 
 /** The ledger balance before the first entry, from the statement's balance or else the account's. */
 function computeOpeningBalance(
-  { statement, account: { ledgerBalance, updatedAt } }: MergeInput,
+  { statement, account }: MergeInput,
   entries: Entry[],
   otherMovements: StoredMovement[]
 ): Big | null {
-  if (statement.ledgerBalance !== null) {
-    return Big(statement.ledgerBalance).minus(
-      sumAmounts(entries.filter(({ time }) => time <= statement.balanceTime))
-    );
-  }
   const startTime = entries[0]?.time ?? 0;
-  if (ledgerBalance === null || updatedAt === null || startTime <= updatedAt) {
-    return null;
+  const sumMovementsSince = (balanceTime: Timestamp): Big =>
+    sumAmounts(
+      otherMovements.filter(
+        ({ time }) => time > balanceTime && time <= startTime
+      )
+    );
+
+  if (statement.ledgerBalance !== null) {
+    const includedEntries = entries.filter((entry) =>
+      isIncludedInBalance(entry, statement)
+    );
+    return includedEntries.length > 0
+      ? Big(statement.ledgerBalance).minus(sumAmounts(includedEntries))
+      : Big(statement.ledgerBalance).plus(
+          sumMovementsSince(statement.balanceTime)
+        );
   }
-  return sumAmounts(
-    otherMovements.filter(({ time }) => time > updatedAt && time <= startTime)
-  ).plus(ledgerBalance);
+  const { ledgerBalance, updatedAt } = account;
+  return ledgerBalance !== null && updatedAt !== null && updatedAt < startTime
+    ? Big(ledgerBalance).plus(sumMovementsSince(updatedAt))
+    : null;
 }
 
 /** At equal times, an older statement's entries precede `otherMovements` and any other's follow them. */

@@ -1,4 +1,4 @@
-import { chunk, sortBy } from 'es-toolkit';
+import { chunk, sortBy, uniqBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { getDateInZone, type Account, type Timestamp } from '../../../domain';
 import { getCollections } from '../core/collections';
@@ -7,13 +7,24 @@ import { getBankCollections } from './collections';
 import { listDocuments, requireDocument } from './documents';
 import { mergeMovements } from './mergeMovements';
 import type { ImportState, StoredMovement } from './records';
-import type { ResolvedStatement } from './resolveStatement';
+import {
+  isIncludedInBalance,
+  type ResolvedStatement,
+} from './resolveStatement';
 
 const READ_BATCH_SIZE = 500;
 
+interface Booking {
+  kind: 'booking';
+  paymentId: string;
+  bookedAt: Timestamp;
+  /** The earliest balance time that includes the payment. */
+  includedAt: Timestamp;
+}
+
 export type Change =
   | { kind: 'movement'; movement: StoredMovement; isNew: boolean }
-  | { kind: 'booking'; paymentId: string; bookedAt: Timestamp }
+  | Booking
   | { kind: 'balance'; statementHashes: string[] };
 
 export interface ImportPlan {
@@ -34,13 +45,27 @@ function planBalance(
   statement: ResolvedStatement,
   state: ImportState
 ): Change[] {
-  const hasBalance =
-    statement.ledgerBalance !== null || statement.availableBalance !== null;
   const order = compareSortKeys(statement.sortKey, state.balanceSortKey);
   const appliedHashes = order === 0 ? state.statementHashes : [];
-  return hasBalance && order >= 0 && !appliedHashes.includes(statement.hash)
+  return statement.hasBalance &&
+    order >= 0 &&
+    !appliedHashes.includes(statement.hash)
     ? [{ kind: 'balance', statementHashes: [...appliedHashes, statement.hash] }]
     : [];
+}
+
+function listBookings(statement: ResolvedStatement): Booking[] {
+  const bookings = statement.entries.flatMap((entry) =>
+    entry.paymentIds.map((paymentId): Booking => ({
+      kind: 'booking',
+      paymentId,
+      bookedAt: entry.time,
+      includedAt: isIncludedInBalance(entry, statement)
+        ? Math.min(entry.time, statement.balanceTime)
+        : entry.time,
+    }))
+  );
+  return uniqBy(bookings, ({ paymentId }) => paymentId);
 }
 
 async function readStoredMovements(
@@ -92,14 +117,13 @@ export async function planImport(
     getBankCollections(db).getImportStateRef(number, currency)
   );
   const account = await requireDocument(getCollections(db).accounts.doc(id));
-  const bookingTimes = new Map(
-    statement.entries.flatMap(({ paymentIds, time }) =>
-      paymentIds.map((paymentId) => [paymentId, time])
-    )
-  );
+  const bookings = listBookings(statement);
   const [storedMovements, instructions] = await Promise.all([
     readStoredMovements(db, statement, account),
-    readInstructions(db, [...bookingTimes.keys()]),
+    readInstructions(
+      db,
+      bookings.map(({ paymentId }) => paymentId)
+    ),
   ]);
   const instructionsById = new Map(
     instructions
@@ -120,13 +144,9 @@ export async function planImport(
     movement,
     isNew: !storedIds.has(movement.id),
   }));
-  const bookingChanges = [...bookingTimes]
-    .filter(([paymentId]) => instructionsById.get(paymentId)?.bookedAt === null)
-    .map(([paymentId, bookedAt]): Change => ({
-      kind: 'booking',
-      paymentId,
-      bookedAt,
-    }));
+  const bookingChanges = bookings.filter(
+    ({ paymentId }) => instructionsById.get(paymentId)?.bookedAt === null
+  );
 
   return {
     revision: state.revision,

@@ -1,4 +1,4 @@
-import type { Movement, Timestamp } from '../../../domain';
+import type { AmountsByCurrency, Movement, Timestamp } from '../../../domain';
 
 /** One for each account number and currency. No client may read or write it. */
 export interface ImportState {
@@ -9,6 +9,10 @@ export interface ImportState {
   balanceSortKey: number[];
   /** A hash of each statement that was applied with `balanceSortKey`. */
   statementHashes: string[];
+  /** Booked payments that stay in `Account.unbookedDebits` until a balance includes them. */
+  deferredDebits: AmountsByCurrency;
+  /** The earliest balance time that includes all of `deferredDebits`. */
+  deferredUntil: Timestamp;
 }
 
 /** The extra fields identify the entry when a later statement repeats it. */

@@ -45,10 +45,22 @@ export interface ResolvedStatement extends Pick<
 > {
   account: Pick<Account, 'id' | 'orgId' | 'number' | 'currency'>;
   timeZone: string;
+  hasBalance: boolean;
   balanceTime: Timestamp;
+  isIntraday: boolean;
   sortKey: number[];
   hash: string;
   entries: Entry[];
+}
+
+export function isIncludedInBalance(
+  entry: Entry,
+  statement: ResolvedStatement
+): boolean {
+  return (
+    statement.hasBalance &&
+    (!statement.isIntraday || entry.time <= statement.balanceTime)
+  );
 }
 
 function resolveEntry(
@@ -95,11 +107,18 @@ export async function resolveStatement(
   const { timeZone } = await requireDocument(organizations.doc(account.orgId));
 
   const balanceTime = resolveBalanceTime(statement, timeZone);
-  // A future balance would make every correct statement look older.
-  if (balanceTime > now() + MAX_FUTURE_OFFSET_MS) {
+  const entries = statement.movements.map((movement) =>
+    resolveEntry(movement, currency, timeZone)
+  );
+  const latestTime = entries.reduce(
+    (maxTime, { time }) => Math.max(maxTime, time),
+    balanceTime
+  );
+  // A future statement would make every correct one look older.
+  if (latestTime > now() + MAX_FUTURE_OFFSET_MS) {
     throw new AppError(
       'invalid_input',
-      `The statement of account ${number} is dated ${getDateInZone(balanceTime, timeZone)}, which is in the future`
+      `The statement of account ${number} has the date ${getDateInZone(latestTime, timeZone)}, which is in the future`
     );
   }
   return {
@@ -107,7 +126,10 @@ export async function resolveStatement(
     timeZone,
     ledgerBalance: resolveBalance(statement.ledgerBalance, currency),
     availableBalance: resolveBalance(statement.availableBalance, currency),
+    hasBalance:
+      (statement.ledgerBalance ?? statement.availableBalance) !== null,
     balanceTime,
+    isIntraday: statement.isIntraday ?? false,
     sortKey: [
       balanceTime,
       resolveTime(creationTime ?? balanceTime, timeZone),
@@ -115,8 +137,6 @@ export async function resolveStatement(
       statement.pageNumber ?? 0,
     ],
     hash: hashValues(JSON.stringify(statement)),
-    entries: statement.movements.map((movement) =>
-      resolveEntry(movement, currency, timeZone)
-    ),
+    entries,
   };
 }

@@ -22,6 +22,8 @@ export interface Statement {
   availableBalance: Decimal | null;
   balanceTime: StatementTime;
   movements: StatementMovement[];
+  /** An intraday report can list movements that its balances do not include yet. */
+  isIntraday?: boolean;
   // These three order statements that have the same `balanceTime`.
   creationTime?: StatementTime;
   sequenceNumber?: number;
