@@ -1,0 +1,4 @@
+export const COLLECTION_FILES = [
+  'functions/src/core/collections.ts',
+  'functions/src/bank/collections.ts',
+];
