@@ -16,8 +16,8 @@ const WHITESPACE_AND_CONTROLS = /[\s\p{Cc}\p{Bidi_Control}]+/gu;
 const MAX_DESCRIPTION_LENGTH = 300;
 
 function isBooked(entry: XmlElement): boolean {
-  // Version 7 nests the code in `Cd`; an element's text includes its descendants'.
-  const status = requireText(entry, 'Sts').toUpperCase();
+  // The code is nested from version 7 on.
+  const status = requireText(entry, 'Sts', 'Sts/Cd', 'Sts/Prtry').toUpperCase();
   if (status !== 'BOOK' && !UNBOOKED_STATUSES.includes(status)) {
     throw new AppError(
       'invalid_input',

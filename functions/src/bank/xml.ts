@@ -1,7 +1,15 @@
-import { parseXml, XmlElement } from '@rgrove/parse-xml';
+import { SaxesParser } from 'saxes';
 import { AppError } from '../../../domain';
 
-export type { XmlElement };
+/** Smaller than a DOM node: a 50 MB statement has millions of elements. */
+export interface XmlElement {
+  /** Without its namespace prefix. */
+  name: string;
+  attributes: Record<string, string>;
+  children: XmlElement[];
+  /** Excludes the text of `children`. */
+  text: string;
+}
 
 function decodeUtf8(bytes: Uint8Array): string {
   try {
@@ -14,35 +22,59 @@ function decodeUtf8(bytes: Uint8Array): string {
   }
 }
 
-/** Returns the root element. The parser loads no DTD and expands no custom entity. */
-export function parseXmlDocument(bytes: Uint8Array): XmlElement {
-  const text = decodeUtf8(bytes).trimStart();
-  try {
-    // The parser throws when there is no root element.
-    return parseXml(text).root as XmlElement;
-  } catch (error) {
-    const [reason] = (error as Error).message.split('\n');
+function buildTree(xml: string): XmlElement {
+  const document: XmlElement = {
+    name: '',
+    attributes: {},
+    children: [],
+    text: '',
+  };
+  const ancestors: XmlElement[] = [];
+  let currentElement = document;
+  const appendText = (text: string): void => {
+    currentElement.text += text;
+  };
+
+  const parser = new SaxesParser();
+  parser.on('text', appendText);
+  parser.on('cdata', appendText);
+  parser.on('opentag', ({ name, attributes }) => {
+    const element: XmlElement = {
+      name: name.slice(name.indexOf(':') + 1),
+      attributes: { ...attributes },
+      children: [],
+      text: '',
+    };
+    currentElement.children.push(element);
+    ancestors.push(currentElement);
+    currentElement = element;
+  });
+  parser.on('closetag', () => {
+    currentElement = ancestors.pop() ?? document;
+  });
+  // `message` starts with "line:column:".
+  parser.on('error', ({ message }) => {
     throw new AppError(
       'invalid_input',
-      `The file is not well-formed XML: ${reason}`
+      `The file is not well-formed XML: line ${message}`
     );
-  }
+  });
+  parser.write(xml).close();
+  // A missing root element is a parser error.
+  return document.children[0] as XmlElement;
 }
 
-/** The name without its namespace prefix. */
-export function getLocalName({ name }: XmlElement): string {
-  return name.slice(name.indexOf(':') + 1);
+/** Returns the root element. The parser loads no DTD and expands no custom entity. */
+export function parseXmlDocument(bytes: Uint8Array): XmlElement {
+  return buildTree(decodeUtf8(bytes).trimStart());
 }
 
-/** `path` is local names separated by slashes, such as `Acct/Id/IBAN`. */
+/** `path` is element names separated by slashes, such as `Acct/Id/IBAN`. */
 export function findElements(parent: XmlElement, path: string): XmlElement[] {
   let elements = [parent];
   for (const name of path.split('/')) {
     elements = elements.flatMap(({ children }) =>
-      children.filter(
-        (child): child is XmlElement =>
-          child instanceof XmlElement && getLocalName(child) === name
-      )
+      children.filter((child) => child.name === name)
     );
   }
   return elements;

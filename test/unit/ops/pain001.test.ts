@@ -101,8 +101,17 @@ test('every payment reads back once, with its text and amount unchanged', () => 
         .map((element) => ({
           id: findText(element, 'PmtId/EndToEndId'),
           beneficiaryName: findText(element, 'Cdtr/Nm'),
-          beneficiaryAccount: findText(element, 'CdtrAcct'),
-          bankCode: findText(element, 'CdtrAgt') ?? '',
+          beneficiaryAccount: findText(
+            element,
+            'CdtrAcct/Id/IBAN',
+            'CdtrAcct/Id/Othr/Id'
+          ),
+          bankCode:
+            findText(
+              element,
+              'CdtrAgt/FinInstnId/BICFI',
+              'CdtrAgt/FinInstnId/ClrSysMmbId/MmbId'
+            ) ?? '',
           amount: findText(element, 'Amt/InstdAmt'),
           currency: findElements(element, 'Amt/InstdAmt')[0].attributes.Ccy,
           reference: findText(element, 'RmtInf/Ustrd') ?? '',
