@@ -22,6 +22,8 @@ export interface Movement {
   orgId: string;
   accountId: string;
   time: Timestamp;
+  /** False when the bank gave only a date; `time` is then the start of that day. */
+  hasTimeOfDay: boolean;
   /** The date of `time` in the organization's zone. */
   bookingDate: PlainDate;
   /** Orders movements that have the same `time`. */
