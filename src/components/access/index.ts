@@ -1,0 +1,15 @@
+export { AccessDeniedScreen } from './AccessDeniedScreen';
+export { ActivateScreen } from './ActivateScreen';
+export { CheckingScreen } from './CheckingScreen';
+export { IdentityCheck } from './components/IdentityCheck';
+export { NewPasswordField } from './components/NewPasswordField';
+export { PersonFields } from './components/PersonFields';
+export { RolesField } from './components/RolesField';
+export { SignOutButton } from './components/SignOutButton';
+export { StepUpSheet } from './components/StepUpSheet';
+export { EnrollmentScreen } from './EnrollmentScreen';
+export { useBiometricStatus } from './hooks/useBiometricStatus';
+export { LockScreen } from './LockScreen';
+export { RequestAccessScreen } from './RequestAccessScreen';
+export { RequestRolesScreen } from './RequestRolesScreen';
+export { SignInScreen } from './SignInScreen';
