@@ -1,0 +1,3 @@
+export { ChangePasswordScreen } from './ChangePasswordScreen';
+export { DevicesScreen } from './DevicesScreen';
+export { SettingsScreen } from './SettingsScreen';
