@@ -1,0 +1,61 @@
+import { transformAsync } from '@babel/core';
+import { fileURLToPath } from 'node:url';
+import { defineConfig, type Plugin } from 'vite';
+import { HOST, PORTS } from '../environment.ts';
+
+// Libraries ship their browser builds as `.web.js`. The app has no such files.
+const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+// Some React Native libraries publish JSX in `.js` files.
+const MODULE_TYPES = { '.js': 'jsx' } as const;
+const WORKLET_LIBRARIES =
+  /node_modules\/react-native-(actions-sheet|gesture-handler|reanimated|worklets)\/.*\.js$/;
+
+/** Runs the Babel plugin that Metro runs for Reanimated. */
+const workletsPlugin: Plugin = {
+  name: 'worklets',
+  transform: {
+    filter: { id: WORKLET_LIBRARIES },
+    async handler(source, filename) {
+      const result = await transformAsync(source, {
+        filename,
+        configFile: false,
+        parserOpts: { plugins: ['jsx'] },
+        plugins: [
+          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+        ],
+      });
+      return result?.code;
+    },
+  },
+};
+
+export default defineConfig(({ command }) => {
+  const define = { __DEV__: String(command === 'serve'), global: 'globalThis' };
+  const server = { host: HOST, port: PORTS.preview, strictPort: true };
+  return {
+    root: fileURLToPath(new URL('.', import.meta.url)),
+    logLevel: 'warn',
+    define,
+    plugins: [workletsPlugin],
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions: EXTENSIONS,
+    },
+    optimizeDeps: {
+      rolldownOptions: {
+        moduleTypes: MODULE_TYPES,
+        resolve: { extensions: EXTENSIONS },
+        transform: { define },
+        plugins: [workletsPlugin],
+      },
+    },
+    build: {
+      outDir: '../../build/preview',
+      emptyOutDir: true,
+      chunkSizeWarningLimit: 4000,
+      rolldownOptions: { moduleTypes: MODULE_TYPES },
+    },
+    server,
+    preview: server,
+  };
+});

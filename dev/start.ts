@@ -1,0 +1,58 @@
+import { once } from 'node:events';
+import { createServer } from 'vite';
+import { httpTransport } from './actors/transports';
+import { requireFreePort } from './emulators/prerequisites';
+import { exitWithError, runWithEmulators } from './emulators/runWithEmulators';
+import { getEmulatorContext } from './emulators/serverContext';
+import { PORTS, PREVIEW_URL } from './environment';
+import logins from './logins.json';
+import { loadSampleData } from './sampleData/loadSampleData';
+import { BUSY_ORG_ID, SAMPLE_ORGANIZATIONS } from './sampleData/organizations';
+import { startStandInBank } from './standInBank';
+
+function printLogins(): void {
+  for (const { fields, description } of SAMPLE_ORGANIZATIONS) {
+    console.log(`\nOrganization ID "${fields.id}": ${description}`);
+    for (const { userId, password, roles, status } of logins.filter(
+      ({ orgId }) => orgId === fields.id
+    )) {
+      const access =
+        status === 'active' ? roles.join(', ') || 'no role' : status;
+      console.log(`  ${userId.padEnd(13)} ${password}   ${access}`);
+    }
+  }
+}
+
+async function servePreview(interruption: AbortSignal): Promise<number> {
+  const context = getEmulatorContext();
+  const preview = await createServer({
+    configFile: 'dev/browser/vite.config.mts',
+  });
+  // Imported late, because the library prints a notice that would bury a start-up error.
+  const { startIdentityProvider } = await import('./identityProvider');
+  await Promise.all([
+    preview.listen(),
+    startIdentityProvider(),
+    loadSampleData(context),
+  ]);
+  startStandInBank(context);
+  // Warms the bundler and the functions, so that the first sign-in is not slow.
+  await Promise.all([
+    preview.warmupRequest('/index.tsx'),
+    httpTransport('getSignInOptions', { orgId: BUSY_ORG_ID }),
+  ]);
+  await preview.waitForRequestsIdle();
+
+  printLogins();
+  console.log(`\nCountersign is ready at ${PREVIEW_URL} (Ctrl-C stops it)`);
+  await once(interruption, 'abort');
+  return 0;
+}
+
+async function startDevelopment(): Promise<void> {
+  await requireFreePort(PORTS.preview, 'app preview');
+  await requireFreePort(PORTS.identityProvider, 'identity provider');
+  await runWithEmulators(['auth', 'firestore', 'functions'], servePreview);
+}
+
+startDevelopment().catch(exitWithError);
