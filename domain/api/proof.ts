@@ -26,10 +26,15 @@ export type TokenProof = z.infer<typeof tokenProofSchema>;
 export type SignatureProof = z.infer<typeof signatureProofSchema>;
 export type Proof = z.infer<typeof proofSchema>;
 
+/** The Functions SDK sends `undefined` as null, so both must serialize alike. */
+function omitNull(_key: string, value: unknown): unknown {
+  return value ?? undefined;
+}
+
 /** Serializes a callable's input, without its proof, with sorted keys. */
 export function serializeRequest(operation: string, input: object): string {
   return String(
-    stringify({ operation, input: { ...input, proof: undefined } })
+    stringify({ operation, input: { ...input, proof: undefined } }, omitNull)
   );
 }
 

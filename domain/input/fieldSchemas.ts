@@ -8,17 +8,23 @@ import { parseName, parseReason } from './text';
 
 // Forms and callables share these. A message that a user can trigger is a `FieldError`.
 
+// A signed request is stored as sent, so padding counts toward the document size limit.
+const MAX_UNTRIMMED_LENGTH = 4000;
+
 function createTextSchema(
   parseText: (text: string) => ParseResult
 ): z.ZodEffects<z.ZodString, string, string> {
-  return z.string().transform((text, context) => {
-    const result = parseText(text);
-    if (result.ok) {
-      return result.value;
-    }
-    context.addIssue({ code: 'custom', message: result.error });
-    return z.NEVER;
-  });
+  return z
+    .string()
+    .max(MAX_UNTRIMMED_LENGTH, 'too_long')
+    .transform((text, context) => {
+      const result = parseText(text);
+      if (result.ok) {
+        return result.value;
+      }
+      context.addIssue({ code: 'custom', message: result.error });
+      return z.NEVER;
+    });
 }
 
 export const orgIdSchema = createTextSchema(parseOrgId);

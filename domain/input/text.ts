@@ -7,7 +7,11 @@ const FORBIDDEN_CHARACTER =
   /[\p{Cc}\p{Cs}\u2028-\u202E\u2066-\u2069\uFFFE\uFFFF]/u;
 // Copying from PDFs and web pages picks these up.
 const INVISIBLE_CHARACTERS = /[\u00AD\u061C\u200B\u200E\u200F\u2060\uFEFF]/g;
+const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 const FULL_WIDTH_CHARACTERS = /[\uFF01-\uFF5E\uFFE0-\uFFE6]/g;
+
+// NFC composes at most 4 code points, of at most 2 code units each, into one.
+const MAX_CODE_UNITS_PER_CHARACTER = 8;
 
 // Letters that NFKD does not decompose.
 const BASE_LETTERS: Record<string, string> = {
@@ -36,12 +40,12 @@ export function normalizeCode(text: string): string {
   );
 }
 
-/** Removes differences of case, accents and width, for comparison. */
+/** Removes differences of case, accents, width and invisible characters, for comparison. */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036F]/g, '')
+    .replace(/[\u0300-\u036F]|\p{Default_Ignorable_Code_Point}/gu, '')
     .replace(/[ßæœøłđıς]/g, (letter) => BASE_LETTERS[letter] ?? letter)
     .normalize('NFC');
 }
@@ -59,7 +63,12 @@ export function parseOptionalText(
   text: string,
   maxLength: number
 ): ParseResult {
-  const value = trimText(text).normalize('NFC');
+  const trimmedText = trimText(text);
+  // Normalization takes quadratic time on a long run of combining marks.
+  if (trimmedText.length > maxLength * MAX_CODE_UNITS_PER_CHARACTER) {
+    return rejectValue('too_long');
+  }
+  const value = trimmedText.normalize('NFC');
   if ([...value].length > maxLength) {
     return rejectValue('too_long');
   }
@@ -72,9 +81,9 @@ export function parseRequiredText(
   text: string,
   maxLength: number
 ): ParseResult {
-  return trimText(text) === ''
-    ? rejectValue('required')
-    : parseOptionalText(text, maxLength);
+  return VISIBLE_CHARACTER.test(text)
+    ? parseOptionalText(text, maxLength)
+    : rejectValue('required');
 }
 
 export function parseName(text: string): ParseResult {
