@@ -14,6 +14,7 @@ import { defineGuardedOperation, type Scope } from './guard';
 import { readOrganization } from './organizations';
 import { isOrganizationProvider } from './proof';
 import { consumeHourlyLimit } from './rateLimit';
+import { endUnregisteredSessions } from './sessions';
 import { buildUser, reserveUserId } from './users';
 
 const REQUEST_CODE_LENGTH = 6;
@@ -97,6 +98,7 @@ export const requestAccess = definePublicOperation(
         ...credential,
         activatedAt: transaction.now,
       };
+      await endUnregisteredSessions(transaction, requester);
       const { code, event } = await createUserRequest(
         transaction,
         requester,
@@ -138,7 +140,9 @@ async function buildSsoUser(
   if (!(await reserveUserId(transaction, user))) {
     throw new AppError('user_id_taken');
   }
-  return { ...user, ...credential, activatedAt: transaction.now };
+  const requester = { ...user, ...credential, activatedAt: transaction.now };
+  await endUnregisteredSessions(transaction, requester);
+  return requester;
 }
 
 function canRequestAgain({ status, roles }: User): boolean {

@@ -46,7 +46,9 @@ export async function decodeIdToken(
   idToken: string
 ): Promise<DecodedIdToken> {
   try {
-    return await auth.verifyIdToken(idToken);
+    // Otherwise a sign-in with the old password would outlive a password change.
+    const checkRevoked = true;
+    return await auth.verifyIdToken(idToken, checkRevoked);
   } catch (error) {
     throw hasAuthErrorCode(error, ...INVALID_TOKEN_CODES)
       ? new AppError('proof_invalid', 'idToken failed verification')

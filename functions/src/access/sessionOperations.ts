@@ -1,4 +1,9 @@
-import { AppError, getDeviceTokenId, PASSWORD_PROVIDER } from '../../../domain';
+import {
+  AppError,
+  getDeviceTokenId,
+  isEntitled,
+  PASSWORD_PROVIDER,
+} from '../../../domain';
 import { getCollections } from '../core/collections';
 import { getReceiptRef } from '../core/receipts';
 import { getPasswordCredential, syncClaims } from './authAccounts';
@@ -47,7 +52,10 @@ export const refreshClaims = defineGuardedOperation({
 export const resolveRequest = defineGuardedOperation({
   name: 'resolveRequest',
   access: 'session',
-  async execute({ transaction, session: { uid } }, { unresolvedRequestId }) {
+  async execute(
+    { transaction, user, session: { uid } },
+    { unresolvedRequestId }
+  ) {
     const receiptRef = getReceiptRef(
       transaction.collections,
       uid,
@@ -55,6 +63,10 @@ export const resolveRequest = defineGuardedOperation({
     );
     const receipt = await transaction.read(receiptRef);
     if (receipt?.request) {
+      // Every other stored result is data that only an entitled user may see.
+      if (!isEntitled(user) && receipt.request.operation !== 'requestRoles') {
+        throw new AppError('not_entitled');
+      }
       return {
         isApplied: true,
         result: JSON.parse(receipt.request.resultJson),

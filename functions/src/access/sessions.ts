@@ -1,4 +1,4 @@
-import { getDeviceTokenId } from '../../../domain';
+import { getDeviceTokenId, type User } from '../../../domain';
 import type { Session } from '../core/records';
 import type { BufferedTransaction } from '../core/transaction';
 import { removeKeys } from './deviceKeys';
@@ -15,6 +15,28 @@ export async function listSessions(
   return sessions.filter(
     ({ isLive, endsAt }) => isLive && transaction.now < endsAt
   );
+}
+
+/**
+ * An account without a User record can open a session in any organization, with
+ * any credential. Only sessions that match the new record may inherit its roles.
+ */
+export async function endUnregisteredSessions(
+  transaction: BufferedTransaction,
+  user: User
+): Promise<void> {
+  for (const { id, orgId, credential } of await listSessions(
+    transaction,
+    user.id
+  )) {
+    const isRegistered =
+      orgId === user.orgId &&
+      credential?.signInProvider === user.signInProvider &&
+      credential.credentialId === user.credentialId;
+    if (!isRegistered) {
+      transaction.delete(transaction.collections.sessions.doc(id));
+    }
+  }
 }
 
 /** Ends the user's sessions, keys and device tokens on each matching device. */
