@@ -21,6 +21,7 @@ import { RETRY_DELAY_MS } from '../firebase/watch';
 export class EntitlementMonitor {
   /** The latest entitled record. Asynchronous work for any other record is abandoned. */
   private entitledUser: User | null = null;
+  private stopWatchingRecord: Unsubscribe | null = null;
 
   constructor(
     private readonly api: ApiService,
@@ -35,19 +36,12 @@ export class EntitlementMonitor {
     onSessionEnded: () => void
   ): Unsubscribe {
     this.sync.expectConnection();
+    this.watchOwnRecord(session.uid, onSessionEnded);
     const subscriptions = [
       this.auth.onUidChange((uid) => {
         if (uid !== session.uid) {
           onSessionEnded();
         }
-      }),
-      this.database.watchUser(session.uid)({
-        onData: (user) =>
-          isEntitled(user)
-            ? void this.grantAccess(user)
-            : this.denyAccess(user),
-        // The rules refuse a user's own record only when the session is over.
-        onRefused: onSessionEnded,
       }),
       useConnectionStore.subscribe((state, previousState) => {
         if (selectIsOffline(state) && !selectIsOffline(previousState)) {
@@ -60,6 +54,7 @@ export class EntitlementMonitor {
     }
     return () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
+      this.stopWatchingRecord?.();
       this.entitledUser = null;
       this.sync.stopListeners();
     };
@@ -71,19 +66,43 @@ export class EntitlementMonitor {
     this.cache.wipeCache();
   }
 
+  /**
+   * A change that gets another listener refused may never reach this one as a
+   * snapshot. So each refusal restarts it, which reads the record afresh.
+   */
+  private watchOwnRecord(uid: string, onSessionEnded: () => void): void {
+    this.stopWatchingRecord?.();
+    this.stopWatchingRecord = this.database.watchUser(uid)({
+      onData: (user) => {
+        if (isEntitled(user)) {
+          void this.grantAccess(user, () =>
+            this.watchOwnRecord(uid, onSessionEnded)
+          );
+        } else {
+          this.denyAccess(user);
+        }
+      },
+      // The rules refuse a user's own record only when the session is over.
+      onRefused: onSessionEnded,
+    });
+  }
+
   private denyAccess(user: User | null): void {
     useSessionStore.setState({ phase: 'denied', user, enrollmentTicket: null });
     this.wipeUserData();
   }
 
-  private async grantAccess(user: User): Promise<void> {
+  private async grantAccess(
+    user: User,
+    onListenerRefused: () => void
+  ): Promise<void> {
     this.entitledUser = user;
     while (this.entitledUser === user && !(await this.updateClaims(user))) {
       await sleep(RETRY_DELAY_MS);
     }
     if (this.entitledUser === user) {
       useSessionStore.setState({ phase: 'entitled', user });
-      this.sync.startListeners(user);
+      this.sync.startListeners(user, onListenerRefused);
     }
   }
 

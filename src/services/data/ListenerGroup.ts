@@ -11,6 +11,8 @@ export class ListenerGroup {
   private readonly unconfirmedKeys = new Set<string>();
   private staleTimer: ReturnType<typeof setTimeout> | undefined;
 
+  constructor(private readonly onRefused: () => void) {}
+
   /** Replacing a listener, as when a window grows, leaves its earlier data counted as live. */
   setListener<T>(
     key: string,
@@ -29,6 +31,7 @@ export class ListenerGroup {
         onData(data);
         this.markConfirmed(key);
       },
+      onRefused: this.onRefused,
       onStale: () => {
         if (hasData) {
           this.markUnconfirmed(key);

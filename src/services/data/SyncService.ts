@@ -13,9 +13,10 @@ import { ListenerGroup } from './ListenerGroup';
 
 /** Keeps the data store current. What it reads at start does not depend on history. */
 export class SyncService {
-  private readonly listeners = new ListenerGroup();
+  private readonly listeners = new ListenerGroup(() => this.onRefused?.());
   private readonly windowSizes = new Map<WindowStatus, number>();
   private user: User | null = null;
+  private onRefused: (() => void) | null = null;
 
   constructor(private readonly database: DatabaseService) {}
 
@@ -25,12 +26,13 @@ export class SyncService {
   }
 
   /** Does nothing if the listeners that `user` needs are already running. */
-  startListeners(user: User): void {
+  startListeners(user: User, onRefused: () => void): void {
     const isAdministrator = hasRole(user, 'administrator');
     const isRunning =
       this.user !== null &&
       hasRole(this.user, 'administrator') === isAdministrator;
     this.user = user;
+    this.onRefused = onRefused;
     if (isRunning) {
       return;
     }
