@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'vite';
 import { httpTransport } from './actors/transports';
+import { createViteConfig } from './browser/viteConfig';
 import { requireFreePort } from './emulators/prerequisites';
 import { exitWithError, runWithEmulators } from './emulators/runWithEmulators';
 import { getEmulatorContext } from './emulators/serverContext';
@@ -25,9 +26,7 @@ function printLogins(): void {
 
 async function servePreview(interruption: AbortSignal): Promise<number> {
   const context = getEmulatorContext();
-  const preview = await createServer({
-    configFile: 'dev/browser/vite.config.mts',
-  });
+  const preview = await createServer(createViteConfig('development'));
   // Imported late, because the library prints a notice that would bury a start-up error.
   const { startIdentityProvider } = await import('./identityProvider');
   await Promise.all([

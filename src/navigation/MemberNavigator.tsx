@@ -2,13 +2,14 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { hasRole } from '../../domain';
 import { IntradayScreen } from '../components/balances';
 import { InboxScreen } from '../components/inbox';
 import { PaymentDetailScreen, PaymentFormScreen } from '../components/payments';
 import { SearchScreen } from '../components/search';
 import { ChangePasswordScreen, DevicesScreen } from '../components/settings';
+import { LockContext } from '../components/ui';
 import {
   AddUserScreen,
   UserDetailScreen,
@@ -22,6 +23,7 @@ import { usePendingLink } from './usePendingLink';
 
 export function MemberNavigator(): ReactElement {
   const { user } = useMember();
+  const { recordActivity } = useContext(LockContext);
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
   usePendingLink(isReady ? navigationRef : null);
@@ -31,6 +33,8 @@ export function MemberNavigator(): ReactElement {
       ref={navigationRef}
       theme={NAVIGATION_THEME}
       onReady={() => setIsReady(true)}
+      // A screen reader navigates without touches.
+      onStateChange={recordActivity}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />

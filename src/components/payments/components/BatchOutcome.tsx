@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, Notice } from '../../ui';
 import type { Outcome } from '../hooks/useDecision';
-import type { DecisionName } from '../utils/decisionName';
+import type { DecisionName } from '../utils/decisions';
 import { PayeeLine } from './PayeeLine';
 
 interface BatchOutcomeProps {

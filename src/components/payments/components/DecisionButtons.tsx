@@ -8,7 +8,7 @@ import {
   type DecisionRequest,
 } from '../../../stores/decisionStore';
 import { Button, ButtonRow } from '../../ui';
-import { getDecisionName } from '../utils/decisionName';
+import { getDecisionName } from '../utils/decisions';
 
 interface DecisionButtonsProps extends Pick<
   DecisionRequest,

@@ -8,7 +8,7 @@ import {
 } from '../../../stores/decisionStore';
 import { Notice, Sheet } from '../../ui';
 import { useDecision } from '../hooks/useDecision';
-import { getDecisionName } from '../utils/decisionName';
+import { getDecisionName } from '../utils/decisions';
 import { ApprovalSummary } from './ApprovalSummary';
 import { BatchOutcome } from './BatchOutcome';
 import { ChangedPayments } from './ChangedPayments';

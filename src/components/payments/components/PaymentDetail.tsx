@@ -4,7 +4,7 @@ import { canActOnPayment, hasRole, type Payment } from '../../../../domain';
 import { useMember } from '../../../hooks/useMember';
 import { Button, Card, Columns, Notice, Screen } from '../../ui';
 import { useReviewedPayment } from '../hooks/useReviewedPayment';
-import { isSelectable } from '../hooks/useSelection';
+import { hasAnyDecision } from '../utils/decisions';
 import { CopyToDraftButton } from './CopyToDraftButton';
 import { DecisionButtons } from './DecisionButtons';
 import { DenialNotice } from './DenialNotice';
@@ -50,7 +50,7 @@ export function PaymentDetail({
     if (payment.status === 'rejected' && hasRole(user, 'initiator')) {
       return <CopyToDraftButton payment={payment} />;
     }
-    return isSelectable(user, payment) ? (
+    return hasAnyDecision(user, payment) ? (
       <DecisionButtons
         payments={[payment]}
         onDecided={onDecided}

@@ -6,11 +6,13 @@ import { MAX_BATCH_SIZE } from '../../../../domain';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useServices } from '../../../hooks/useServices';
+import { useDecisionStore } from '../../../stores/decisionStore';
 import type { PaymentList } from '../../../stores/paymentSelectors';
 import { colors } from '../../../theme';
 import { EmptyState, ListSeparator, listStyles, LoadingState } from '../../ui';
 import type { Selection } from '../hooks/useSelection';
 import { useStableRows } from '../hooks/useStableRows';
+import { SelectablePaymentRow } from './SelectablePaymentRow';
 import { SwipeablePaymentRow } from './SwipeablePaymentRow';
 
 interface PaymentRowsProps {
@@ -29,7 +31,10 @@ export function PaymentRows({
   const navigation = useAppNavigation();
   const { sync } = useServices();
   const refresh = useAsyncAction();
-  const { rows: list, setTouching } = useStableRows(liveList);
+  const { rows: list, setTouching } = useStableRows(
+    liveList,
+    useDecisionStore(({ request }) => request !== null)
+  );
   const selectedIds = new Set(selection.payments.map(({ id }) => id));
   const nextWindow = list?.nextWindow;
   const isComplete = list !== null && !nextWindow;
@@ -61,16 +66,22 @@ export function PaymentRows({
   return (
     <FlatList
       data={list?.payments}
-      renderItem={({ item }) => (
-        <SwipeablePaymentRow
-          payment={item}
-          isSelecting={selection.isActive}
-          isSelected={selectedIds.has(item.id)}
-          onOpen={handleOpen}
-          onToggle={selection.togglePayment}
-          onTouchChange={setTouching}
-        />
-      )}
+      renderItem={({ item }) =>
+        selection.isActive ? (
+          <SelectablePaymentRow
+            payment={item}
+            isSelected={selectedIds.has(item.id)}
+            onToggle={selection.togglePayment}
+          />
+        ) : (
+          <SwipeablePaymentRow
+            payment={item}
+            onOpen={handleOpen}
+            onSelect={selection.togglePayment}
+            onTouchChange={setTouching}
+          />
+        )
+      }
       windowSize={5}
       contentContainerStyle={listStyles.content}
       ItemSeparatorComponent={ListSeparator}

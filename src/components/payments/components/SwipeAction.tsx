@@ -2,26 +2,38 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 import { colors, spacing } from '../../../theme';
 import { AppText, Icon } from '../../ui';
-import type { DecisionName } from '../utils/decisionName';
+import type { DecisionName } from '../utils/decisions';
 
 interface SwipeActionProps {
   name: DecisionName;
+  progress: SharedValue<number>;
 }
 
 /** What a swipe reveals. Screen readers use the row's accessibility actions instead. */
-export function SwipeAction({ name }: SwipeActionProps): ReactElement {
+export function SwipeAction({
+  name,
+  progress,
+}: SwipeActionProps): ReactElement {
   const { t } = useTranslation();
   const isApproval = name === 'authorize' || name === 'release';
   return (
-    <View aria-hidden style={[styles.action, isApproval && styles.approval]}>
+    <Animated.View
+      aria-hidden
+      style={[
+        styles.action,
+        isApproval && styles.approval,
+        { opacity: progress },
+      ]}
+    >
       <Icon icon={isApproval ? Check : X} tone="onAccent" />
       <AppText variant="label" tone="onAccent">
         {t(`actions.${name}`)}
       </AppText>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
@@ -15,47 +15,36 @@ import {
 import { useCanAct } from '../../../hooks/useCanAct';
 import { useMember } from '../../../hooks/useMember';
 import { openDecision } from '../../../stores/decisionStore';
-import { radii, spacing } from '../../../theme';
-import { cardStyles, SelectionMark } from '../../ui';
-import { isSelectable } from '../hooks/useSelection';
-import { getDecisionName } from '../utils/decisionName';
+import { radii } from '../../../theme';
+import { cardStyles } from '../../ui';
+import { getDecisionName } from '../utils/decisions';
 import { PaymentSummary } from './PaymentSummary';
 import { SwipeAction } from './SwipeAction';
 
 interface SwipeablePaymentRowProps {
   payment: Payment;
-  isSelecting: boolean;
-  isSelected: boolean;
   onOpen: (paymentId: string) => void;
-  onToggle: (paymentId: string) => void;
+  onSelect: (paymentId: string) => void;
   onTouchChange: (source: 'swipe', isTouching: boolean) => void;
 }
 
 // Uses gesture-handler's Pressable, because a swipe also fires React Native's.
-export const SwipeablePaymentRow = memo(function PaymentListRow({
+export const SwipeablePaymentRow = memo(function SwipeableRow({
   payment,
-  isSelecting,
-  isSelected,
   onOpen,
-  onToggle,
+  onSelect,
   onTouchChange,
 }: SwipeablePaymentRowProps): ReactElement {
   const { t } = useTranslation();
   const { user } = useMember();
   const canAct = useCanAct();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const canSwipe = canAct && !isSelecting;
-  const approval = canSwipe ? getAvailableApproval(user, payment) : null;
+  const approval = canAct ? getAvailableApproval(user, payment) : null;
   const rejection =
-    canSwipe && canActOnPayment(user, payment, 'reject') ? 'reject' : null;
+    canAct && canActOnPayment(user, payment, 'reject') ? 'reject' : null;
   const decisions = [approval, rejection].filter(
     (action): action is Decision => action !== null
   );
-  const canSelect = isSelectable(user, payment);
-  const isCheckbox = isSelecting && canSelect;
-
-  // A row that unmounts during its closing animation never reports the close.
-  useEffect(() => () => onTouchChange('swipe', false), [onTouchChange]);
 
   function startDecision(action: Decision | null | undefined): void {
     if (action) {
@@ -83,10 +72,15 @@ export const SwipeablePaymentRow = memo(function PaymentListRow({
       overshootLeft={false}
       overshootRight={false}
       containerStyle={styles.container}
-      renderLeftActions={() => approval && <SwipeAction name={approval} />}
-      renderRightActions={() =>
+      renderLeftActions={(progress) =>
+        approval && <SwipeAction name={approval} progress={progress} />
+      }
+      renderRightActions={(progress) =>
         rejection && (
-          <SwipeAction name={getDecisionName(rejection, [payment], user)} />
+          <SwipeAction
+            name={getDecisionName(rejection, [payment], user)}
+            progress={progress}
+          />
         )
       }
       onSwipeableOpenStartDrag={() => onTouchChange('swipe', true)}
@@ -94,17 +88,15 @@ export const SwipeablePaymentRow = memo(function PaymentListRow({
       onSwipeableWillClose={() => onTouchChange('swipe', false)}
     >
       <Pressable
-        role={isCheckbox ? 'checkbox' : 'button'}
-        aria-checked={isCheckbox ? isSelected : undefined}
-        accessibilityState={{ checked: isCheckbox ? isSelected : undefined }}
+        accessibilityRole="button"
         accessibilityActions={decisions.map((name) => ({
           name,
           label: t(`actions.${getDecisionName(name, [payment], user)}`),
         }))}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={() => (isCheckbox ? onToggle(payment.id) : onOpen(payment.id))}
+        onPress={() => onOpen(payment.id)}
         onLongPress={
-          canSelect && canAct ? () => onToggle(payment.id) : undefined
+          decisions.length > 0 ? () => onSelect(payment.id) : undefined
         }
         style={({ pressed }) => [
           cardStyles.plain,
@@ -112,7 +104,6 @@ export const SwipeablePaymentRow = memo(function PaymentListRow({
           pressed && cardStyles.raised,
         ]}
       >
-        {isCheckbox && <SelectionMark isChecked={isSelected} />}
         <PaymentSummary payment={payment} canUseTableLayout />
       </Pressable>
     </Swipeable>
@@ -121,5 +112,5 @@ export const SwipeablePaymentRow = memo(function PaymentListRow({
 
 const styles = StyleSheet.create({
   container: { borderRadius: radii.row },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row' },
 });

@@ -25,7 +25,7 @@ import {
 import { findPayment } from '../../../stores/paymentSelectors';
 import { showToast } from '../../../stores/uiStore';
 import { createBatch } from '../utils/batch';
-import { getDecisionName } from '../utils/decisionName';
+import { getDecisionName } from '../utils/decisions';
 import { useDecisionInput, type DecisionInput } from './useDecisionInput';
 import { usePayment } from './usePayment';
 

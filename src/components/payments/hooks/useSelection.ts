@@ -1,14 +1,9 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  canActOnPayment,
-  DECISIONS,
-  MAX_BATCH_SIZE,
-  type Entitlement,
-  type Payment,
-} from '../../../../domain';
+import { MAX_BATCH_SIZE, type Payment } from '../../../../domain';
 import { useMember } from '../../../hooks/useMember';
 import { showToast } from '../../../stores/uiStore';
+import { hasAnyDecision } from '../utils/decisions';
 
 export interface Selection {
   isActive: boolean;
@@ -24,16 +19,12 @@ export interface Selection {
   removePayments(paymentIds: string[]): void;
 }
 
-export function isSelectable(user: Entitlement, payment: Payment): boolean {
-  return DECISIONS.some((action) => canActOnPayment(user, payment, action));
-}
-
 /** A payment that leaves `rows` leaves the selection too, so nothing unseen is decided. */
 export function useSelection(rows: Payment[]): Selection {
   const { t } = useTranslation();
   const { user } = useMember();
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-  const selectable = rows.filter((payment) => isSelectable(user, payment));
+  const selectable = rows.filter((payment) => hasAnyDecision(user, payment));
   const payments = selectable.filter(({ id }) => selectedIds?.includes(id));
   const lastOfFullPage = payments[MAX_BATCH_SIZE - 1];
   const nextPage = lastOfFullPage

@@ -2,6 +2,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 /** Covers the gap between two taps of a selection. */
 const RESUME_DELAY_MS = 600;
+/** A cancelled swipe, or a touch on a row that unmounts, reports no end. */
+const MAX_PAUSE_MS = 8000;
 
 interface StableRows<Rows> {
   rows: Rows;
@@ -10,31 +12,39 @@ interface StableRows<Rows> {
 }
 
 /** Holds back live updates while a finger is on the list, so that no row moves under it. */
-export function useStableRows<Rows>(liveRows: Rows): StableRows<Rows> {
+export function useStableRows<Rows>(
+  liveRows: Rows,
+  isCovered: boolean
+): StableRows<Rows> {
   const [rows, setRows] = useState(liveRows);
   const [isPaused, setIsPaused] = useState(false);
   const activeSources = useRef(new Set<string>());
   const resumeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
+  if (isPaused && isCovered) {
+    setIsPaused(false);
+  }
   if (!isPaused && rows !== liveRows) {
     setRows(liveRows);
   }
   useEffect(() => () => clearTimeout(resumeTimer.current), []);
 
   const setTouching = useCallback((source: string, isTouching: boolean) => {
-    clearTimeout(resumeTimer.current);
+    const sources = activeSources.current;
     if (isTouching) {
-      activeSources.current.add(source);
+      sources.add(source);
       setIsPaused(true);
-      return;
+    } else {
+      sources.delete(source);
     }
-    activeSources.current.delete(source);
-    if (activeSources.current.size === 0) {
-      resumeTimer.current = setTimeout(
-        () => setIsPaused(false),
-        RESUME_DELAY_MS
-      );
-    }
+    clearTimeout(resumeTimer.current);
+    resumeTimer.current = setTimeout(
+      () => {
+        sources.clear();
+        setIsPaused(false);
+      },
+      sources.size > 0 ? MAX_PAUSE_MS : RESUME_DELAY_MS
+    );
   }, []);
 
   return { rows, setTouching };

@@ -1,4 +1,10 @@
-import type { Decision, Payment, User } from '../../../../domain';
+import {
+  canActOnPayment,
+  DECISIONS,
+  type Decision,
+  type Payment,
+  type User,
+} from '../../../../domain';
 
 export type DecisionName = Decision | 'withdraw';
 
@@ -12,4 +18,8 @@ export function getDecisionName(
     payments.every(({ createdBy }) => createdBy === user.id)
     ? 'withdraw'
     : action;
+}
+
+export function hasAnyDecision(user: User, payment: Payment): boolean {
+  return DECISIONS.some((action) => canActOnPayment(user, payment, action));
 }

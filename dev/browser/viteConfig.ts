@@ -1,7 +1,6 @@
 import { transformAsync } from '@babel/core';
-import { fileURLToPath } from 'node:url';
-import { defineConfig, type Plugin } from 'vite';
-import { HOST, PORTS } from '../environment.ts';
+import type { InlineConfig, Plugin } from 'vite';
+import { HOST, PORTS } from '../environment';
 
 // Libraries ship their browser builds as `.web.js`. The app has no such files.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -29,12 +28,19 @@ const workletsPlugin: Plugin = {
   },
 };
 
-export default defineConfig(({ command }) => {
-  const define = { __DEV__: String(command === 'serve'), global: 'globalThis' };
+export function createViteConfig(
+  mode: 'development' | 'production'
+): InlineConfig {
+  const define = {
+    __DEV__: String(mode === 'development'),
+    global: 'globalThis',
+  };
   const server = { host: HOST, port: PORTS.preview, strictPort: true };
   return {
-    root: fileURLToPath(new URL('.', import.meta.url)),
-    logLevel: 'warn',
+    configFile: false,
+    mode,
+    root: __dirname,
+    logLevel: 'error',
     define,
     plugins: [workletsPlugin],
     resolve: {
@@ -52,10 +58,9 @@ export default defineConfig(({ command }) => {
     build: {
       outDir: '../../build/preview',
       emptyOutDir: true,
-      chunkSizeWarningLimit: 4000,
       rolldownOptions: { moduleTypes: MODULE_TYPES },
     },
     server,
     preview: server,
   };
-});
+}
