@@ -1,8 +1,12 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    // zod's ES modules use `export * as`, which the preset does not transform.
-    '@babel/plugin-transform-export-namespace-from',
-    'react-native-worklets/plugin',
+  presets: [
+    // Without a version, Babel copies its newer helpers into every module.
+    [
+      'module:@react-native/babel-preset',
+      { enableBabelRuntime: runtimeVersion },
+    ],
   ],
+  plugins: ['react-native-worklets/plugin'],
 };

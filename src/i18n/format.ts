@@ -1,9 +1,10 @@
-import type { Locale as DateLocale } from 'date-fns';
 import { format } from 'date-fns/format';
+import { th } from 'date-fns/locale/th';
 import {
   getFractionDigits,
   isIban,
   toLocalDate,
+  toPlainDate,
   type Account,
   type Decimal,
   type Locale,
@@ -26,6 +27,13 @@ export interface Formatter {
   formatDateTime(time: Timestamp): string;
 }
 
+// `new Date(plainDate)` is midnight in UTC.
+const MONTH_AND_DAY = {
+  month: 'short',
+  day: 'numeric',
+  timeZone: 'UTC',
+} as const;
+
 /** Constructing an Intl formatter is slow on Hermes. */
 function memoizeByKey<Key, Value>(
   createValue: (key: Key) => Value
@@ -38,10 +46,7 @@ function memoizeByKey<Key, Value>(
   };
 }
 
-export function createFormatter(
-  locale: Locale,
-  dateLocale: DateLocale
-): Formatter {
+export function createFormatter(locale: Locale): Formatter {
   const getNumberFormat = memoizeByKey(
     (minimumFractionDigits: number) =>
       new Intl.NumberFormat(locale, { minimumFractionDigits })
@@ -55,11 +60,11 @@ export function createFormatter(
         timeZone,
       })
   );
-  const monthDayFormat = new Intl.DateTimeFormat(locale, {
-    month: 'short',
-    day: 'numeric',
-    timeZone: 'UTC',
+  const dateFormat = new Intl.DateTimeFormat(locale, {
+    ...MONTH_AND_DAY,
+    year: 'numeric',
   });
+  const monthDayFormat = new Intl.DateTimeFormat(locale, MONTH_AND_DAY);
 
   // Hermes formats doubles only. So Intl lays out a number of the same length,
   // and the exact digits replace its digits.
@@ -75,9 +80,11 @@ export function createFormatter(
       .replace(/\d/g, () => digits.shift() ?? '');
   }
 
-  // date-fns, because Intl gives Thai dates in Buddhist years.
   function formatDate(date: PlainDate): string {
-    return format(toLocalDate(date), 'PP', { locale: dateLocale });
+    // Intl gives Thai dates in Buddhist years, and iOS may ignore the calendar option.
+    return locale === 'th'
+      ? format(toLocalDate(date), 'PP', { locale: th })
+      : dateFormat.format(new Date(date));
   }
 
   function formatTime(time: Timestamp, timeZone?: string): string {
@@ -97,7 +104,7 @@ export function createFormatter(
         : formatDate(date),
     formatTime,
     formatDateTime: (time) =>
-      `${format(time, 'PP', { locale: dateLocale })} ${formatTime(time)}`,
+      `${formatDate(toPlainDate(new Date(time)))} ${formatTime(time)}`,
   };
 }
 

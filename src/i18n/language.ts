@@ -1,6 +1,5 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
-import { enUS } from 'date-fns/locale/en-US';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { create } from 'zustand';
@@ -22,22 +21,18 @@ void i18n.use(initReactI18next).init({
 });
 
 /** The formatter of the current language. */
-export const useFormat = create<Formatter>(() => createFormatter('en', enUS));
+export const useFormat = create<Formatter>(() => createFormatter('en'));
 
 let requestedLocale: Locale = 'en';
 
 export async function setLanguage(locale: Locale): Promise<void> {
   requestedLocale = locale;
-  const { loadMessages, loadDateLocale } = LANGUAGES[locale];
-  const [messages, dateLocale] = await Promise.all([
-    loadMessages(),
-    loadDateLocale(),
-  ]);
+  const messages = await LANGUAGES[locale].loadMessages();
   if (locale !== requestedLocale || locale === i18n.language) {
     return;
   }
   i18n.addResourceBundle(locale, 'translation', messages.default);
-  useFormat.setState(createFormatter(locale, dateLocale));
+  useFormat.setState(createFormatter(locale));
   await i18n.changeLanguage(locale);
 }
 

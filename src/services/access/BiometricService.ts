@@ -1,4 +1,5 @@
-import { ed25519 } from '@noble/curves/ed25519.js';
+import * as ed25519 from '@noble/ed25519';
+import { sha512 } from '@noble/hashes/sha2.js';
 import { hex, utf8 } from '@scure/base';
 import {
   AppError,
@@ -22,6 +23,9 @@ import {
 import type { ApiService } from '../firebase/ApiService';
 
 const KEY_BYTE_COUNT = 32;
+
+// The library's default is WebCrypto, which Hermes lacks.
+ed25519.hashes.sha512 = sha512;
 
 /** Why an enrolled device cannot use biometrics now. Null when it can. */
 export function getBiometricDenial(

@@ -1,4 +1,4 @@
-import { ed25519 } from '@noble/curves/ed25519.js';
+import { verifyAsync } from '@noble/ed25519';
 import { randomUUID } from 'node:crypto';
 import { httpTransport } from '../../../dev/actors/transports';
 import { buildChallengeMessage, buildIntentMessage } from '../../../domain';
@@ -56,7 +56,7 @@ describe('a signed intent', () => {
       )
     );
     expect(
-      ed25519.verify(
+      await verifyAsync(
         Buffer.from(signature, 'hex'),
         Buffer.from(message),
         Buffer.from(publicKey, 'hex')

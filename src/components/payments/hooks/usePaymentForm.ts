@@ -16,6 +16,7 @@ import {
 } from '../../../hooks/useAsyncAction';
 import { useMainAccount } from '../../../hooks/useMainAccount';
 import { useMember } from '../../../hooks/useMember';
+import { toResolverError } from '../../../hooks/useSchemaForm';
 import { useFormat } from '../../../i18n';
 import type { RootStackParamList } from '../../../navigation/types';
 import { useDraftRequests } from './useDraftRequests';
@@ -36,14 +37,9 @@ function resolveFields(
   locale: string
 ): ResolverResult<PaymentFields> {
   const result = validatePaymentFields(entry, today, locale);
-  if (result.ok) {
-    return { values: result.value, errors: {} };
-  }
-  const errors = Object.entries(result.errors).map(([name, message]) => [
-    name,
-    { type: 'validate', message },
-  ]);
-  return { values: {}, errors: Object.fromEntries(errors) };
+  return result.ok
+    ? { values: result.value, errors: {} }
+    : toResolverError(Object.entries(result.errors));
 }
 
 export function usePaymentForm({
