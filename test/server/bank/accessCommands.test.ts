@@ -1,7 +1,7 @@
 import { Actor } from '../../../dev/actors/Actor';
 import { createIsolatedContext } from '../../support/isolatedContext';
 import { createTeam } from '../../support/team';
-import { runOps } from './support/commandLine';
+import { runOps } from '../../support/commandLine';
 
 let team;
 

@@ -7,7 +7,7 @@ import {
   createTemporaryFile,
 } from '../../unit/ops/support/temporaryDirectory';
 import { createBank, DATE } from './support/bank';
-import { runOps } from './support/commandLine';
+import { runOps } from '../../support/commandLine';
 
 const ENTRY = { amount: '-500.00', time: DATE, name: 'Łódź Tekstylia' };
 const STATEMENT = {

@@ -7,7 +7,7 @@ import {
 import { buildPain001 } from '../../../ops/formats/pain001';
 import { createTemporaryDirectory } from '../../unit/ops/support/temporaryDirectory';
 import { createBank } from './support/bank';
-import { runOps } from './support/commandLine';
+import { runOps } from '../../support/commandLine';
 
 let bank;
 let paymentIds;
