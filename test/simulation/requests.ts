@@ -29,7 +29,8 @@ function createRequest(step, person, operation, fields, proofKind = 'missing') {
 }
 
 function getReviewedVersion({ isVersionStale }, { version }) {
-  return isVersionStale ? Math.max(1, version - 1) : version;
+  const otherVersion = version > 1 ? version - 1 : version + 1;
+  return isVersionStale ? otherVersion : version;
 }
 
 function buildFields({ teams }, { organizationIndex, content }) {

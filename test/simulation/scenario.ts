@@ -65,8 +65,9 @@ function defineStep(action, fields = {}) {
     action: fc.constant(action),
     organizationIndex: fc.nat(ORGANIZATION_COUNT - 1),
     actorSelector: weighted(
-      [70, 'eligible'],
-      [12, 'anyMember'],
+      [68, 'eligible'],
+      [8, 'anyMember'],
+      [6, 'signedOut'],
       [6, 'creator'],
       [8, 'earlierAuthorizer'],
       [4, 'outsider']

@@ -80,6 +80,7 @@ export function selectActor(model, step, payment) {
     eligible: (person) => isEligible(person, step.action, payment),
     creator: ({ uid }) => uid === payment?.createdBy,
     earlierAuthorizer: ({ uid }) => payment?.authorizedBy.includes(uid),
+    signedOut: ({ isSignedIn, isSuspended }) => !isSignedIn && !isSuspended,
     anyMember: () => true,
   }[step.actorSelector];
   const candidates =
