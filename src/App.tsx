@@ -3,12 +3,14 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SsoScreen } from './components/access';
 import { ServicesContext } from './hooks/useServices';
 import { CrashScreen } from './navigation/CrashScreen';
+import { HideableView } from './navigation/HideableView';
 import { RootSwitch } from './navigation/RootSwitch';
 import type { Services } from './services/createServices';
 import { startServices } from './services/startServices';
-import { openLink } from './stores/uiStore';
+import { openLink, useUiStore } from './stores/uiStore';
 import { colors } from './theme';
 
 interface AppProps {
@@ -16,6 +18,8 @@ interface AppProps {
 }
 
 export function App({ services }: AppProps): ReactElement {
+  const ssoPage = useUiStore((state) => state.ssoPage);
+
   useEffect(() => {
     void startServices(services);
     const subscriptions = [
@@ -41,7 +45,10 @@ export function App({ services }: AppProps): ReactElement {
             onStartShouldSetResponderCapture={handleTouchCapture}
           >
             <ErrorBoundary FallbackComponent={CrashScreen}>
-              <RootSwitch />
+              <HideableView isHidden={ssoPage !== null}>
+                <RootSwitch />
+              </HideableView>
+              {ssoPage && <SsoScreen page={ssoPage} />}
             </ErrorBoundary>
           </View>
         </SafeAreaProvider>

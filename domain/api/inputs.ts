@@ -80,6 +80,7 @@ export const INPUT_SCHEMAS = {
       id,
       name: nameSchema,
       platform: z.enum(['ios', 'android']),
+      isTablet: z.boolean().optional(),
     }),
   }),
   requestAccess: z.strictObject({

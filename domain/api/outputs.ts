@@ -35,6 +35,7 @@ export interface UserDevice {
   id: string;
   name: string;
   platform: 'ios' | 'android';
+  isTablet?: boolean;
   hasBiometrics: boolean;
   lastSignInAt: Timestamp;
 }

@@ -23,7 +23,6 @@ export function IosDatePicker({
 
   return (
     <Sheet
-      isOpen
       title={title}
       onClose={onDismiss}
       footer={

@@ -29,7 +29,7 @@ const KIND_BY_BIOMETRY_TYPE: Record<BIOMETRY_TYPE, BiometricKind> = {
   [BIOMETRY_TYPE.IRIS]: 'iris',
 };
 
-function getBiometricErrorCode(error: unknown): BiometricErrorCode {
+function mapKeychainError(error: unknown): BiometricErrorCode {
   const keychainCode =
     error instanceof Error && 'code' in error ? error.code : null;
   switch (keychainCode) {
@@ -110,7 +110,7 @@ export function createBiometricStore(
     } catch (error) {
       throw error instanceof BiometricError
         ? error
-        : new BiometricError(getBiometricErrorCode(error));
+        : new BiometricError(mapKeychainError(error));
     }
   }
 

@@ -1,7 +1,6 @@
 import { Linking } from 'react-native';
+import { LINK_PREFIX } from '../navigation/links';
 import type { Unsubscribe } from '../services/device';
-
-const LINK_PREFIX = 'countersign://';
 
 export function onLinkOpened(listener: (link: string) => void): Unsubscribe {
   let isSubscribed = true;

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Organization, User } from '../../domain';
 import { EnrollmentScreen, LockScreen } from '../components/access';
 import { DecisionHost } from '../components/payments';
@@ -10,6 +9,7 @@ import { useToday } from '../hooks/useToday';
 import { ignoreError } from '../services/async';
 import { selectIsLive, useConnectionStore } from '../stores/connectionStore';
 import { useSessionStore } from '../stores/sessionStore';
+import { HideableView } from './HideableView';
 import { MemberNavigator } from './MemberNavigator';
 
 interface MemberRootProps {
@@ -52,20 +52,12 @@ export function MemberRoot({
   return (
     <MemberContext value={member}>
       <LockContext value={lockState}>
-        <View
-          aria-hidden={isLocked}
-          style={isLocked ? styles.hidden : styles.visible}
-        >
+        <HideableView isHidden={isLocked}>
           {isEnrolling ? <EnrollmentScreen /> : <MemberNavigator />}
           <DecisionHost />
-        </View>
+        </HideableView>
       </LockContext>
       {isLocked ? <LockScreen /> : <ToastHost />}
     </MemberContext>
   );
 }
-
-const styles = StyleSheet.create({
-  visible: { flex: 1 },
-  hidden: { display: 'none' },
-});

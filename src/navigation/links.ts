@@ -5,7 +5,7 @@ export type LinkTarget =
   | { name: 'UserRequest'; params: { userRequestId: string } }
   | { name: 'Inbox'; params?: undefined };
 
-const LINK_PREFIX = 'countersign://';
+export const LINK_PREFIX = 'countersign://';
 
 export const INBOX_LINK = `${LINK_PREFIX}inbox`;
 

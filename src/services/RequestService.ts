@@ -1,5 +1,6 @@
 import {
   AppError,
+  getErrorCode,
   type OperationInput,
   type OperationName,
   type OperationOutput,
@@ -8,6 +9,7 @@ import {
 import { i18n } from '../i18n';
 import { useConnectionStore } from '../stores/connectionStore';
 import { useProfileStore } from '../stores/profileStore';
+import { useSessionStore } from '../stores/sessionStore';
 import { showToast } from '../stores/uiStore';
 import type { Credential } from './access/credentials';
 import type { StepUpService } from './access/StepUpService';
@@ -50,22 +52,25 @@ export class RequestService {
     });
     useConnectionStore.setState({ requestStatus: 'sending' });
 
-    try {
-      const result = await (credential
+    const { phase } = useSessionStore.getState();
+    const outcome = await this.awaitOutcome(
+      credential
         ? this.stepUp.callWithProof(name, input, credential)
-        : this.api.callOperation(name, input));
-      this.finishRequest();
-      return result;
-    } catch (error) {
-      if (!(error instanceof TransportError)) {
-        this.finishRequest();
-        throw error;
-      }
+        : this.api.callOperation(name, input),
+      requestId,
+      session.id
+    );
+    // After a sign-out or a denial, the reply's data must not reach the stores.
+    const isSameSession =
+      useProfileStore.getState().session?.id === session.id &&
+      useSessionStore.getState().phase === phase;
+    if (!outcome || !isSameSession) {
+      useConnectionStore.setState({ requestStatus: 'idle' });
+      throw new AppError('outcome_unknown');
     }
-
-    const outcome = await this.resolveRequest(requestId, session.id);
-    if (!outcome?.isApplied) {
-      throw new AppError(outcome ? 'request_not_applied' : 'outcome_unknown');
+    this.finishRequest();
+    if (!outcome.isApplied) {
+      throw new AppError('request_not_applied');
     }
     return outcome.result as OperationOutput<Name>;
   }
@@ -81,7 +86,9 @@ export class RequestService {
       unresolvedRequest.requestId,
       session.id
     );
+    useConnectionStore.setState({ requestStatus: 'idle' });
     if (outcome) {
+      this.finishRequest();
       showToast(
         i18n.t(
           outcome.isApplied
@@ -93,7 +100,23 @@ export class RequestService {
     }
   }
 
-  /** Resolves to null if the session ends first; the request then stays unresolved. */
+  private async awaitOutcome(
+    reply: Promise<unknown>,
+    requestId: string,
+    sessionId: string
+  ): Promise<RequestOutcome | null> {
+    try {
+      return { isApplied: true, result: await reply };
+    } catch (error) {
+      if (error instanceof TransportError) {
+        return this.resolveRequest(requestId, sessionId);
+      }
+      this.finishRequest();
+      throw error;
+    }
+  }
+
+  /** Resolves to null if the session or entitlement ends first; the request then stays unresolved. */
   private async resolveRequest(
     unresolvedRequestId: string,
     sessionId: string
@@ -101,16 +124,16 @@ export class RequestService {
     useConnectionStore.setState({ requestStatus: 'unknown' });
     while (useProfileStore.getState().session?.id === sessionId) {
       try {
-        const outcome = await this.api.callOperation('resolveRequest', {
+        return await this.api.callOperation('resolveRequest', {
           unresolvedRequestId,
         });
-        this.finishRequest();
-        return outcome;
-      } catch {
+      } catch (error) {
+        if (!['unreachable', 'server_busy'].includes(getErrorCode(error))) {
+          return null;
+        }
         await sleep(RESOLVE_INTERVAL_MS);
       }
     }
-    useConnectionStore.setState({ requestStatus: 'idle' });
     return null;
   }
 

@@ -1,3 +1,5 @@
+export const RETRY_DELAY_MS = 3000;
+
 export function sleep(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }

@@ -7,13 +7,19 @@ import { startLanguageSync } from './languageSync';
 import { restoreProfile } from './profilePersistence';
 
 const TIMEOUT_CHECK_INTERVAL_MS = 1000;
+/** After a longer freeze, the data is not live until it has been read again. */
+const MAX_HEARTBEAT_GAP_MS = 90_000;
 
 // Android can mount the app again in the same process.
 const startedServices = new WeakSet<Services>();
 
-function checkTimeouts({ lock, session }: Services): void {
+function checkTimeouts({ lock, session, sync, cache, device }: Services): void {
   lock.lockIfIdle();
   session.signOutIfExpired();
+  if (device.clock.getTime() - cache.lastHeartbeatAt > MAX_HEARTBEAT_GAP_MS) {
+    void sync.refreshData();
+  }
+  cache.recordHeartbeat();
 }
 
 /** The market flag and the device's biometrics can both change while the app is away. */

@@ -30,5 +30,17 @@ export function selectIsLive({
 }
 
 export function selectCanAct(state: ConnectionState): boolean {
-  return selectIsLive(state) && state.requestStatus !== 'unknown';
+  return selectIsLive(state) && !selectIsOutcomeUnknown(state);
+}
+
+export function selectIsOutcomeUnknown({
+  requestStatus,
+}: ConnectionState): boolean {
+  return requestStatus === 'unknown';
+}
+
+export function selectIsAwaitingReply({
+  requestStatus,
+}: ConnectionState): boolean {
+  return requestStatus !== 'idle';
 }

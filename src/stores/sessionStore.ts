@@ -4,7 +4,8 @@ import type { BiometricKind } from '../services/device';
 
 export type SessionPhase =
   'starting' | 'signedOut' | 'checking' | 'denied' | 'entitled';
-export type SignOutReason = 'expired' | 'ended' | 'too_many_attempts';
+export type SignOutReason =
+  'expired' | 'ended' | 'password_changed' | 'too_many_attempts';
 
 interface SessionState {
   phase: SessionPhase;

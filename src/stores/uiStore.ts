@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { ErrorCode } from '../../domain';
 
 interface Toast {
   id: number;
@@ -6,13 +7,22 @@ interface Toast {
   message: string;
 }
 
+/** The identity provider's page. */
+export interface SsoPage {
+  url: string;
+  onRedirect: (url: string) => void;
+  onFailure: (code: ErrorCode) => void;
+}
+
 interface UiState {
+  ssoPage: SsoPage | null;
   toast: Toast | null;
   /** A link or tapped alert that waits for sign-in, entitlement and unlock. */
   pendingLink: string | null;
 }
 
 export const useUiStore = create<UiState>(() => ({
+  ssoPage: null,
   toast: null,
   pendingLink: null,
 }));

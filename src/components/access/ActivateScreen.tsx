@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { INPUT_SCHEMAS, newPasswordSchema } from '../../../domain';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
@@ -31,7 +31,7 @@ export function ActivateScreen({
 }: ScreenProps<'Activate'>): ReactElement {
   const { t } = useTranslation();
   const { account } = useServices();
-  const action = useAsyncAction();
+  const task = useAsyncTask();
   const { control, handleSubmit, trigger, getValues } = useSchemaForm(
     formSchema,
     { ...route.params, code: '', password: '' }
@@ -39,7 +39,7 @@ export function ActivateScreen({
   const sso = useSignInOptions(useWatch({ control, name: 'orgId' }))?.sso;
 
   const handleActivate = handleSubmit(({ code, password, ...login }) =>
-    action.runTask(() =>
+    task.runTask(() =>
       account.activateAccount(login, code, { kind: 'password', password })
     )
   );
@@ -57,17 +57,17 @@ export function ActivateScreen({
       header={<BackHeader title={t('access.activate')} />}
       footer={
         <>
-          <ErrorNotice code={action.error} />
+          <ErrorNotice code={task.error} />
           <Button
             label={t('access.setPassword')}
-            isBusy={action.isBusy}
+            isBusy={task.isBusy}
             onPress={handleActivate}
           />
           {sso && (
             <SsoButton
               settings={sso}
               variant="secondary"
-              action={action}
+              task={task}
               onValidate={() => trigger(['orgId', 'userId', 'code'])}
               onCredential={handleSsoCredential}
             />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useMember } from '../../hooks/useMember';
 import { useServices } from '../../hooks/useServices';
 import { useSessionStore } from '../../stores/sessionStore';
@@ -12,7 +12,7 @@ export function EnrollmentScreen(): ReactElement {
   const { enrollment } = useServices();
   const { user } = useMember();
   const kind = useSessionStore((state) => state.biometricKind);
-  const { isBusy, error, runTask } = useAsyncAction();
+  const { isBusy, error, runTask } = useAsyncTask();
 
   function handleSkip(): void {
     enrollment.declineEnrollment(user);

@@ -2,7 +2,8 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard } from 'react-native';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { useServices } from '../../hooks/useServices';
 import {
   selectIsOffline,
@@ -15,18 +16,12 @@ import { SignOutButton } from './components/SignOutButton';
 export function LockScreen(): ReactElement {
   const { t } = useTranslation();
   const { lock } = useServices();
-  const action = useAsyncAction();
+  const task = useAsyncTask();
   const isOffline = useConnectionStore(selectIsOffline);
 
   // Neither the keyboard nor Android's Back button may reach the hidden screens.
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => true
-    );
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
+  useBackHandler(BackHandler.exitApp);
 
   return (
     <Screen
@@ -36,7 +31,7 @@ export function LockScreen(): ReactElement {
           {isOffline && <Notice tone="quiet" message={t('lock.offline')} />}
           <IdentityCheck
             purpose="unlock"
-            action={action}
+            task={task}
             onCredential={(credential) => lock.unlockSession(credential)}
           />
           <SignOutButton variant="link" />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { INPUT_SCHEMAS } from '../../../domain';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
@@ -22,7 +22,7 @@ export function RequestAccessScreen({
 }: ScreenProps<'RequestAccess'>): ReactElement {
   const { t } = useTranslation();
   const { account } = useServices();
-  const { isBusy, error, runTask } = useAsyncAction();
+  const { isBusy, error, runTask } = useAsyncTask();
   const { control, handleSubmit } = useSchemaForm(INPUT_SCHEMAS.requestAccess, {
     orgId: route.params.orgId,
     displayName: '',

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 import { nameSchema, nonEmptyRolesSchema, userIdSchema } from '../../../domain';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
@@ -31,7 +31,7 @@ export function RequestRolesScreen({
   const { t } = useTranslation();
   const { requests } = useServices();
   const [user] = useState(useSessionStore.getState().user);
-  const { isBusy, error, runTask } = useAsyncAction();
+  const { isBusy, error, runTask } = useAsyncTask();
   const { control, handleSubmit } = useSchemaForm(requestSchema, {
     displayName: user?.displayName ?? '',
     userId: user?.userId ?? '',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/types';
 import { useSessionStore } from '../../stores/sessionStore';
+import { spacing } from '../../theme';
 import {
   AppText,
   Button,
@@ -25,7 +26,8 @@ export function SignInScreen({
   const {
     control,
     login,
-    action,
+    task,
+    error,
     biometricKind,
     biometricDenial,
     sso,
@@ -40,13 +42,13 @@ export function SignInScreen({
       footer={
         biometricKind && (
           <>
-            <ErrorNotice code={action.error} />
+            <ErrorNotice code={error} />
             <BiometricButton
               purpose="signIn"
               kind={biometricKind}
-              isBusy={action.isBusy}
+              isBusy={task.isBusy}
               onPress={() =>
-                action.runTask(() => signInWith({ kind: 'biometric' }))
+                task.runTask(() => signInWith({ kind: 'biometric' }))
               }
             />
           </>
@@ -87,14 +89,14 @@ export function SignInScreen({
         enterKeyHint="go"
         onSubmitEditing={submitPassword}
       />
-      {biometricDenial && biometricDenial !== action.error && (
+      {biometricDenial && biometricDenial !== error && (
         <Notice tone="quiet" message={t(`errors.${biometricDenial}`)} />
       )}
-      {!biometricKind && <ErrorNotice code={action.error} />}
+      {!biometricKind && <ErrorNotice code={error} />}
       <Button
         label={t('actions.signIn')}
         variant={biometricKind ? 'secondary' : 'primary'}
-        isBusy={action.isBusy}
+        isBusy={task.isBusy}
         onPress={submitPassword}
         style={styles.submit}
       />
@@ -102,7 +104,7 @@ export function SignInScreen({
         <SsoButton
           settings={sso}
           variant="secondary"
-          action={action}
+          task={task}
           onCredential={signInWith}
         />
       )}
@@ -126,5 +128,5 @@ export function SignInScreen({
 }
 
 const styles = StyleSheet.create({
-  submit: { marginTop: 8 },
+  submit: { marginTop: spacing.sm },
 });

@@ -13,3 +13,4 @@ export { LockScreen } from './LockScreen';
 export { RequestAccessScreen } from './RequestAccessScreen';
 export { RequestRolesScreen } from './RequestRolesScreen';
 export { SignInScreen } from './SignInScreen';
+export { SsoScreen } from './SsoScreen';

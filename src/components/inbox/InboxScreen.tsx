@@ -2,13 +2,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import type { Notification } from '../../../domain';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { hasRole, type Notification } from '../../../domain';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useCanAct } from '../../hooks/useCanAct';
+import { useMember } from '../../hooks/useMember';
 import { useServices } from '../../hooks/useServices';
-import { buildNotificationLink } from '../../navigation/links';
+import type { ScreenProps } from '../../navigation/types';
 import { useDataStore } from '../../stores/dataStore';
-import { openLink } from '../../stores/uiStore';
 import {
   BackHeader,
   Button,
@@ -21,20 +21,32 @@ import {
 } from '../ui';
 import { NotificationRow } from './components/NotificationRow';
 
-export function InboxScreen(): ReactElement {
+export function InboxScreen({
+  navigation,
+}: ScreenProps<'Inbox'>): ReactElement {
+  const { user } = useMember();
   const { t } = useTranslation();
   const { database } = useServices();
   const canAct = useCanAct();
-  const { isBusy, error, runTask } = useAsyncAction();
+  const { isBusy, error, runTask } = useAsyncTask();
   const notifications = useDataStore((state) => state.notifications);
   const unreadIds =
     notifications?.filter(({ read }) => !read).map(({ id }) => id) ?? [];
 
-  function handleOpen(notification: Notification): void {
-    if (canAct && !notification.read) {
-      void runTask(() => database.markNotificationsRead([notification.id]));
+  function handleOpen({
+    id,
+    read,
+    paymentId,
+    userRequestId,
+  }: Notification): void {
+    if (canAct && !read) {
+      void runTask(() => database.markNotificationsRead([id]));
     }
-    openLink(buildNotificationLink(notification));
+    if (paymentId) {
+      navigation.navigate('PaymentDetail', { paymentId });
+    } else if (userRequestId && hasRole(user, 'administrator')) {
+      navigation.navigate('UserRequest', { userRequestId });
+    }
   }
 
   return (

@@ -17,6 +17,7 @@ import {
 import { AmountFields } from './components/AmountFields';
 import { DebitAccountField } from './components/DebitAccountField';
 import { PayeeSuggestions } from './components/PayeeSuggestions';
+import { ReviewPrompt } from './components/ReviewPrompt';
 import { ValueDateField } from './components/ValueDateField';
 import { usePaymentForm } from './hooks/usePaymentForm';
 
@@ -24,9 +25,14 @@ export function PaymentFormScreen({
   route,
 }: ScreenProps<'PaymentForm'>): ReactElement {
   const { t } = useTranslation();
-  const { form, task, hasUnsavedChanges, saveForm } = usePaymentForm(
-    route.params
-  );
+  const {
+    form,
+    task,
+    hasUnsavedChanges,
+    hasDraftChanged,
+    reviewDraft,
+    saveForm,
+  } = usePaymentForm(route.params);
   const { control } = form;
   const isDisabled = !useCanAct() || task.isBusy;
   const isEditing = route.params.draft !== undefined;
@@ -40,23 +46,27 @@ export function PaymentFormScreen({
         />
       }
       footer={
-        <>
-          <ErrorNotice code={task.error} />
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={t('form.saveDraft')}
-              isDisabled={isDisabled}
-              onPress={() => saveForm('draft')}
-            />
-            <Button
-              label={t('actions.submit')}
-              isBusy={task.isBusy}
-              isDisabled={isDisabled}
-              onPress={() => saveForm('submit')}
-            />
-          </ButtonRow>
-        </>
+        hasDraftChanged ? (
+          <ReviewPrompt onReview={reviewDraft} />
+        ) : (
+          <>
+            <ErrorNotice code={task.error} />
+            <ButtonRow>
+              <Button
+                variant="secondary"
+                label={t('form.saveDraft')}
+                isDisabled={isDisabled}
+                onPress={() => saveForm('draft')}
+              />
+              <Button
+                label={t('actions.submit')}
+                isBusy={task.isBusy}
+                isDisabled={isDisabled}
+                onPress={() => saveForm('submit')}
+              />
+            </ButtonRow>
+          </>
+        )
       }
     >
       <Columns

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasRole } from '../../../domain';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { useCanAct } from '../../hooks/useCanAct';
 import { useMember } from '../../hooks/useMember';
 import { HomeHeader } from '../inbox';
@@ -31,6 +33,11 @@ export function PaymentListScreen(): ReactElement {
   const [filters, setFilters] = useState(NO_FILTERS);
   const list = usePaymentList(view, filters);
   const selection = useSelection(list?.payments ?? []);
+
+  const isFocused = useIsFocused();
+  useBackHandler(
+    isFocused && selection.isActive ? selection.endSelection : null
+  );
 
   function handleViewChange(newView: PaymentView): void {
     setView(newView);

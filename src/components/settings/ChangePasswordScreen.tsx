@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 import { newPasswordSchema } from '../../../domain';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useCanAct } from '../../hooks/useCanAct';
 import { useMember } from '../../hooks/useMember';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -31,7 +31,7 @@ export function ChangePasswordScreen({
   const { account } = useServices();
   const { user } = useMember();
   const canAct = useCanAct();
-  const { isBusy, error, runTask } = useAsyncAction();
+  const { isBusy, error, runTask } = useAsyncTask();
   const { control, handleSubmit } = useSchemaForm(passwordsSchema, {
     currentPassword: '',
     password: '',

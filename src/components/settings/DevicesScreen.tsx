@@ -1,3 +1,5 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Tablet from 'lucide-react-native/icons/tablet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCanAct } from '../../hooks/useCanAct';
@@ -10,6 +12,7 @@ import {
   ConfirmSheet,
   DetailRow,
   ErrorNotice,
+  Icon,
   LoadingState,
   Pill,
   Row,
@@ -40,7 +43,10 @@ export function DevicesScreen(): ReactElement {
       {devices?.map((device) => (
         <Card key={device.id}>
           <Row isSpread>
-            <AppText variant="strong">{device.name}</AppText>
+            <Row>
+              <Icon icon={device.isTablet ? Tablet : Smartphone} tone="quiet" />
+              <AppText variant="strong">{device.name}</AppText>
+            </Row>
             {device.isCurrent ? (
               <Pill tone="accent" label={t('settings.thisDevice')} />
             ) : (

@@ -5,6 +5,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFormat } from '../../i18n';
 import {
   selectIsOffline,
+  selectIsOutcomeUnknown,
   useConnectionStore,
 } from '../../stores/connectionStore';
 import { useDataStore } from '../../stores/dataStore';
@@ -21,9 +22,7 @@ export function ConnectionNotice({
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const isOffline = useConnectionStore(selectIsOffline);
-  const isOutcomeUnknown = useConnectionStore(
-    (state) => state.requestStatus === 'unknown'
-  );
+  const isOutcomeUnknown = useConnectionStore(selectIsOutcomeUnknown);
   const cachedAt = useDataStore((state) => state.cachedAt);
 
   if (isOutcomeUnknown) {

@@ -5,6 +5,10 @@ import {
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  selectIsAwaitingReply,
+  useConnectionStore,
+} from '../../stores/connectionStore';
 import { ConfirmSheet } from './ConfirmSheet';
 
 interface DiscardGuardProps {
@@ -17,6 +21,8 @@ export function DiscardGuard({
 }: DiscardGuardProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // A save that has been sent may succeed, so leaving then discards nothing.
+  const isAwaitingReply = useConnectionStore(selectIsAwaitingReply);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null
   );
@@ -27,9 +33,19 @@ export function DiscardGuard({
   return (
     blockedAction && (
       <ConfirmSheet
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
+        title={
+          isAwaitingReply
+            ? t('connection.outcomeUnknown')
+            : t('common.discardTitle')
+        }
+        message={
+          isAwaitingReply
+            ? t('errors.outcome_unknown')
+            : t('common.discardMessage')
+        }
+        confirmLabel={
+          isAwaitingReply ? t('common.continue') : t('common.discard')
+        }
         onConfirm={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />

@@ -14,6 +14,11 @@ import {
   View,
 } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import {
+  selectIsOutcomeUnknown,
+  useConnectionStore,
+} from '../../stores/connectionStore';
+import { useUiStore } from '../../stores/uiStore';
 import { colors, layout, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -24,8 +29,8 @@ interface SheetProps {
   title: string;
   onClose: () => void;
   isOpen?: boolean;
-  /** False while closing would hide the result of a request in progress. */
-  isClosable?: boolean;
+  /** Closing would not stop the request, so it is blocked until the reply arrives or is lost. */
+  isBusy?: boolean;
   /** Stays in view while `children` scroll. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -37,15 +42,19 @@ export function Sheet({
   title,
   onClose,
   isOpen = true,
-  isClosable = true,
+  isBusy = false,
   footer,
   children,
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const sheetRef = useRef<ActionSheetRef>(null);
   const { height } = useWindowDimensions();
-  // A sheet is a native modal, which would stay above the lock screen.
-  const isVisible = !useContext(LockContext).isLocked && isOpen;
+  const isOutcomeUnknown = useConnectionStore(selectIsOutcomeUnknown);
+  const isClosable = !isBusy || isOutcomeUnknown;
+  // A sheet is a native modal, which would stay above the lock or the provider's page.
+  const { isLocked } = useContext(LockContext);
+  const isSsoOpen = useUiStore((state) => state.ssoPage !== null);
+  const isVisible = isOpen && !isLocked && !isSsoOpen;
   useAnnouncement(isVisible ? title : null);
 
   useEffect(() => {

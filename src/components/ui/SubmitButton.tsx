@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { AsyncAction } from '../../hooks/useAsyncAction';
+import type { AsyncTask } from '../../hooks/useAsyncTask';
 import { useCanAct } from '../../hooks/useCanAct';
 import { Button } from './Button';
 import { ConnectionNotice } from './ConnectionNotice';
@@ -7,24 +7,24 @@ import { ErrorNotice } from './ErrorNotice';
 
 interface SubmitButtonProps {
   label: string;
-  action: AsyncAction;
+  task: AsyncTask;
   onPress: () => void;
 }
 
 /** A sheet's main button, with the reason that it is disabled or that it failed. */
 export function SubmitButton({
   label,
-  action,
+  task,
   onPress,
 }: SubmitButtonProps): ReactElement {
   const canAct = useCanAct();
   return (
     <>
       <ConnectionNotice />
-      <ErrorNotice code={action.error} />
+      <ErrorNotice code={task.error} />
       <Button
         label={label}
-        isBusy={action.isBusy}
+        isBusy={task.isBusy}
         isDisabled={!canAct}
         onPress={onPress}
       />

@@ -5,14 +5,13 @@ import {
 } from '../../stores/connectionStore';
 import type { StoredSession } from '../../stores/profileStore';
 import { useSessionStore } from '../../stores/sessionStore';
-import { sleep } from '../async';
+import { RETRY_DELAY_MS, sleep } from '../async';
 import type { CacheService } from '../data/CacheService';
 import type { SyncService } from '../data/SyncService';
 import type { Unsubscribe } from '../device';
 import type { ApiService } from '../firebase/ApiService';
 import type { AuthService } from '../firebase/AuthService';
 import type { DatabaseService } from '../firebase/DatabaseService';
-import { RETRY_DELAY_MS } from '../firebase/watch';
 
 /**
  * Watches the user's own record. It is the one place that starts and stops the

@@ -26,8 +26,8 @@ const CLOSE_TIMEOUT_MS = 5000;
 /** Opens, restores and ends the session. */
 export class SessionService {
   private stopMonitoring: Unsubscribe | null = null;
-  /** A sign-in waits for this, so that the previous sign-out cannot end the new session. */
-  private pendingSignOut: Promise<void> = Promise.resolve();
+  /** Sign-in and sign-out wait for this, so that neither undoes a later step. */
+  private pendingTransition: Promise<void> = Promise.resolve();
 
   constructor(
     private readonly device: Device,
@@ -46,12 +46,12 @@ export class SessionService {
     } else {
       useSessionStore.setState({ phase: 'signedOut' });
       // A restart during sign-out can leave the refresh token behind.
-      this.pendingSignOut = this.auth.endSession().catch(ignoreError);
+      this.pendingTransition = this.auth.endSession().catch(ignoreError);
     }
   }
 
   async signIn(login: Login, credential: Credential): Promise<void> {
-    await this.pendingSignOut;
+    await this.pendingTransition;
     const { biometricsAllowed } = await this.biometrics.fetchSignInOptions(
       login.orgId
     );
@@ -73,24 +73,24 @@ export class SessionService {
     this.monitorSession(session);
   }
 
-  /** Runs `endSession`, which ends the session on the server, and opens another in its place. */
+  /** Runs `changePassword`, which ends the session on the server, and opens another. */
   async replaceSession(
     login: Login,
     credential: Credential,
-    endSession: () => Promise<unknown>
+    changePassword: () => Promise<unknown>
   ): Promise<void> {
     this.stopMonitoring?.();
+    const replacement = changePassword().then(() =>
+      this.reopenSession(login, credential)
+    );
+    this.pendingTransition = replacement.catch(ignoreError);
     try {
-      await endSession();
-      await this.auth.endSession();
-      await this.adoptSession(
-        login,
-        credential,
-        await this.openSession(login, credential)
-      );
+      await replacement;
     } finally {
       const { session } = useProfileStore.getState();
-      if (session) {
+      if (useSessionStore.getState().phase === 'signedOut') {
+        useProfileStore.setState({ session: null });
+      } else if (session) {
         this.monitorSession(session);
       }
     }
@@ -109,13 +109,31 @@ export class SessionService {
     });
     useUiStore.setState({ toast: null });
     this.entitlement.wipeUserData();
-    this.pendingSignOut = this.closeSession();
+    this.pendingTransition = this.pendingTransition.then(() =>
+      this.closeSession()
+    );
   }
 
   signOutIfExpired(): void {
     const { session } = useProfileStore.getState();
     if (session && getServerTime(this.device.clock) >= session.endsAt) {
       this.signOut('expired');
+    }
+  }
+
+  private async reopenSession(
+    login: Login,
+    credential: Credential
+  ): Promise<void> {
+    try {
+      await this.auth.endSession();
+      await this.adoptSession(
+        login,
+        credential,
+        await this.openSession(login, credential)
+      );
+    } catch {
+      this.signOut('password_changed');
     }
   }
 
@@ -131,14 +149,14 @@ export class SessionService {
     login: Login,
     credential: Credential
   ): Promise<OpenedSession> {
-    const { id, name, platform } = await this.device.getIdentity();
+    const device = await this.device.getIdentity();
     const enrolledKeyId = useProfileStore.getState().enrollment?.keyId;
     const send = (
       proof: OperationInput<'openSession'>['proof']
     ): Promise<OpenedSession> =>
       this.api.callOperation('openSession', {
         orgId: login.orgId,
-        device: { id, name, platform },
+        device,
         enrolledKeyId,
         proof,
       });

@@ -3,6 +3,8 @@ import { base64urlnopad, hex, utf8 } from '@scure/base';
 import queryString from 'query-string';
 import { z } from 'zod/v3';
 import { AppError, type SsoSettings } from '../../../domain';
+import { useSessionStore } from '../../stores/sessionStore';
+import { useUiStore } from '../../stores/uiStore';
 import type { Device } from '../device';
 import { generateRandomId } from '../randomId';
 import type { SsoCredential } from './credentials';
@@ -46,11 +48,45 @@ function isTokenForAttempt(
   );
 }
 
+/** Resolves to the redirect URL. A lock or a change of phase cancels the page. */
+async function showProviderPage(url: string): Promise<string> {
+  const unsubscribe = useSessionStore.subscribe((state, previousState) => {
+    if (
+      state.phase !== previousState.phase ||
+      state.isLocked !== previousState.isLocked
+    ) {
+      useUiStore.getState().ssoPage?.onFailure('sso_cancelled');
+    }
+  });
+  try {
+    return await new Promise((resolve, reject) => {
+      useUiStore.setState({
+        ssoPage: {
+          url,
+          onRedirect: resolve,
+          onFailure: (code) => reject(new AppError(code)),
+        },
+      });
+    });
+  } finally {
+    unsubscribe();
+    useUiStore.setState({ ssoPage: null });
+  }
+}
+
 /** The OpenID Connect authorization code flow, with PKCE. */
 export class SsoService {
   constructor(
     private readonly device: Pick<Device, 'getRandomBytes' | 'ssoRedirectUri'>
   ) {}
+
+  async requestCredential(settings: SsoSettings): Promise<SsoCredential> {
+    const attempt = this.createAttempt(settings);
+    return this.completeAttempt(
+      attempt,
+      await showProviderPage(attempt.authorizationUrl)
+    );
+  }
 
   createAttempt(settings: SsoSettings): SsoAttempt {
     const state = generateRandomId(this.device, SECRET_BYTE_COUNT);

@@ -40,6 +40,8 @@ export class CacheService {
   private lastOperation: Promise<unknown> = Promise.resolve();
   private saveTimer: ReturnType<typeof setTimeout> | undefined;
   private wipeCount = 0;
+  /** When the process was last seen running. A frozen process receives no updates. */
+  lastHeartbeatAt = 0;
 
   constructor(
     private readonly device: Pick<
@@ -48,7 +50,12 @@ export class CacheService {
     >
   ) {}
 
+  recordHeartbeat(): void {
+    this.lastHeartbeatAt = this.device.clock.getTime();
+  }
+
   startSaving(): void {
+    this.recordHeartbeat();
     useConnectionStore.subscribe((state, previousState) => {
       if (selectIsLive(state) !== selectIsLive(previousState)) {
         this.markCurrent();
@@ -100,7 +107,7 @@ export class CacheService {
   }
 
   private markCurrent(): void {
-    useDataStore.setState({ cachedAt: this.device.clock.getTime() });
+    useDataStore.setState({ cachedAt: this.lastHeartbeatAt });
   }
 
   /** Any failure drops the cache: the server still has everything in it. */

@@ -75,6 +75,7 @@ export class SyncService {
     }
     useConnectionStore.setState({ dataStatus: 'connecting' });
     this.openListeners(this.user);
+    void this.database.reconnect();
     return new Promise((resolve) => {
       const unsubscribe = useConnectionStore.subscribe(({ dataStatus }) => {
         if (dataStatus !== 'connecting') {

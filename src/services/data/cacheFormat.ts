@@ -20,6 +20,8 @@ export const MAX_CACHE_BYTE_COUNT = 1_000_000;
 
 const FORMAT_VERSION = 1;
 const MAX_LIST_LENGTH = 200;
+/** A screen's query result is kept whole or not at all, so it gets more room. */
+const QUERY_LENGTH_FACTOR = 10;
 
 /** Accounts stay whole, because a total over some of them would be wrong. */
 function truncateLists(data: DataState, maxLength: number): DataState {
@@ -37,7 +39,9 @@ function truncateLists(data: DataState, maxLength: number): DataState {
     ),
     queryResults: Object.fromEntries(
       Object.entries(data.queryResults).filter(
-        ([, result]) => !Array.isArray(result) || result.length <= maxLength
+        ([, result]) =>
+          !Array.isArray(result) ||
+          result.length <= maxLength * QUERY_LENGTH_FACTOR
       )
     ),
   };

@@ -4,6 +4,7 @@ import {
   type FirestoreError,
   type Query,
 } from 'firebase/firestore';
+import { RETRY_DELAY_MS } from '../async';
 import type { Unsubscribe } from '../device';
 
 export interface Observer<T> {
@@ -16,8 +17,6 @@ export interface Observer<T> {
 }
 
 export type Watch<T> = (observer: Observer<T>) => Unsubscribe;
-
-export const RETRY_DELAY_MS = 3000;
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 

@@ -12,6 +12,7 @@ test.each([
   'inv 2041',
   'ＩＮＶ－２０４１',
   'SOCIETE',
+  'societe 2041',
   'strasse generale',
   'de89 3704 0044',
   '12480',

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PASSWORD_PROVIDER } from '../../../../domain';
-import type { AsyncAction } from '../../../hooks/useAsyncAction';
+import type { AsyncTask } from '../../../hooks/useAsyncTask';
 import { useCanAct } from '../../../hooks/useCanAct';
 import { useMember } from '../../../hooks/useMember';
 import type { Credential } from '../../../services/access/credentials';
@@ -13,7 +13,7 @@ import { SsoButton } from './SsoButton';
 
 interface IdentityCheckProps {
   purpose: IdentityPurpose;
-  action: AsyncAction;
+  task: AsyncTask;
   /** Resolves to false, before any prompt, when the surrounding form has errors. */
   onValidate?: () => Promise<boolean>;
   onCredential: (credential: Credential) => Promise<unknown>;
@@ -22,7 +22,7 @@ interface IdentityCheckProps {
 /** Step-up: biometrics when they can be used, with the user's password or provider always on offer. */
 export function IdentityCheck({
   purpose,
-  action,
+  task,
   onValidate,
   onCredential,
 }: IdentityCheckProps): ReactElement {
@@ -39,30 +39,30 @@ export function IdentityCheck({
 
   async function submitCredential(credential: Credential): Promise<void> {
     if (!onValidate || (await onValidate())) {
-      await action.runTask(() => onCredential(credential));
+      await task.runTask(() => onCredential(credential));
     }
   }
 
   return (
     <>
       {!isUnlocking && <ConnectionNotice />}
-      {isEnrolled && denial && denial !== action.error && (
+      {isEnrolled && denial && denial !== task.error && (
         <Notice tone="quiet" message={t(`errors.${denial}`)} />
       )}
-      <ErrorNotice code={action.error} />
+      <ErrorNotice code={task.error} />
       {usesBiometrics && (
         <>
           <BiometricButton
             purpose={purpose}
             kind={kind}
-            isBusy={action.isBusy}
+            isBusy={task.isBusy}
             isDisabled={isDisabled}
             onPress={() => submitCredential({ kind: 'biometric' })}
           />
           <Button
             variant="link"
             label={sso ? t('signIn.useSso') : t('signIn.usePassword')}
-            isDisabled={action.isBusy}
+            isDisabled={task.isBusy}
             onPress={() => setPrefersFallback(true)}
           />
         </>
@@ -70,7 +70,7 @@ export function IdentityCheck({
       {!usesBiometrics && sso && (
         <SsoButton
           settings={sso}
-          action={action}
+          task={task}
           isDisabled={isDisabled}
           onValidate={onValidate}
           onCredential={onCredential}
@@ -79,7 +79,7 @@ export function IdentityCheck({
       {!usesBiometrics && !sso && (
         <PasswordCheck
           label={t(`actions.${purpose}`)}
-          isBusy={action.isBusy}
+          isBusy={task.isBusy}
           isDisabled={isDisabled}
           onSubmit={(password) =>
             submitCredential({ kind: 'password', password })

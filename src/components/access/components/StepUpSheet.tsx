@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAsyncTask } from '../../../hooks/useAsyncTask';
 import type { Credential } from '../../../services/access/credentials';
 import { showToast } from '../../../stores/uiStore';
 import { AppText, Sheet } from '../../ui';
@@ -21,7 +21,7 @@ export function StepUpSheet({
   onCredential,
   onClose,
 }: StepUpSheetProps): ReactElement {
-  const action = useAsyncAction();
+  const task = useAsyncTask();
 
   async function handleCredential(credential: Credential): Promise<void> {
     await onCredential(credential);
@@ -32,11 +32,12 @@ export function StepUpSheet({
   return (
     <Sheet
       title={title}
+      isBusy={task.isBusy}
       onClose={onClose}
       footer={
         <IdentityCheck
           purpose="confirm"
-          action={action}
+          task={task}
           onCredential={handleCredential}
         />
       }

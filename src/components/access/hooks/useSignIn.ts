@@ -6,10 +6,7 @@ import {
   type ErrorCode,
   type SsoSettings,
 } from '../../../../domain';
-import {
-  useAsyncAction,
-  type AsyncAction,
-} from '../../../hooks/useAsyncAction';
+import { useAsyncTask, type AsyncTask } from '../../../hooks/useAsyncTask';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useServices } from '../../../hooks/useServices';
 import { getBiometricDenial } from '../../../services/access/BiometricService';
@@ -28,7 +25,8 @@ const signInSchema = z.object({
 interface SignIn {
   control: Control<z.infer<typeof signInSchema>>;
   login: { orgId: string; userId: string };
-  action: AsyncAction;
+  task: AsyncTask;
+  error: ErrorCode | null;
   /** Null unless the typed IDs can sign in with biometrics now. */
   biometricKind: BiometricKind | null;
   /** Why an enrolled user has to use another method. */
@@ -53,31 +51,32 @@ export function useSignIn(): SignIn {
     control,
     name: ['orgId', 'userId'],
   });
-  const action = useAsyncAction();
+  const task = useAsyncTask();
   // A refusal can mean that the market flag or the key has changed.
-  const options = useSignInOptions(orgIdText, action.error);
+  const options = useSignInOptions(orgIdText, task.error);
 
   const login = {
     orgId: orgIdSchema.safeParse(orgIdText).data ?? '',
     userId: userIdSchema.safeParse(userIdText).data ?? '',
   };
   const isEnrolled =
-    options !== null &&
-    enrollment?.orgId === login.orgId &&
-    enrollment.userId === login.userId;
-  const biometricDenial = isEnrolled
-    ? getBiometricDenial({ enrollment, ...options }, deviceKind)
-    : null;
+    enrollment?.orgId === login.orgId && enrollment.userId === login.userId;
+  const biometricDenial =
+    options && isEnrolled
+      ? getBiometricDenial({ enrollment, ...options }, deviceKind)
+      : null;
 
   return {
     control,
     login,
-    action,
-    biometricKind: isEnrolled && !biometricDenial ? deviceKind : null,
+    task,
+    error: task.error ?? (options === null ? 'unreachable' : null),
+    biometricKind:
+      options && isEnrolled && !biometricDenial ? deviceKind : null,
     biometricDenial,
     sso: options?.sso ?? null,
     submitPassword: handleSubmit(({ password, ...ids }) =>
-      action.runTask(() => session.signIn(ids, { kind: 'password', password }))
+      task.runTask(() => session.signIn(ids, { kind: 'password', password }))
     ),
     signInWith: (credential) => session.signIn(login, credential),
   };

@@ -2,22 +2,20 @@ import { useEffect, useState } from 'react';
 import { parseOrgId, type SignInOptions } from '../../../../domain';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useServices } from '../../../hooks/useServices';
-import { ignoreError } from '../../../services/async';
-import { useConnectionStore } from '../../../stores/connectionStore';
+import { RETRY_DELAY_MS, sleep } from '../../../services/async';
 
 /**
- * The options of the organization being typed. Null until the server answers:
- * the password works without them. A new `revision` asks again.
+ * The options of the organization being typed: undefined until the server
+ * responds, and null while it is unreachable. A new `revision` fetches again.
  */
 export function useSignInOptions(
   orgIdText: string,
   revision?: unknown
-): SignInOptions | null {
+): SignInOptions | null | undefined {
   const { biometrics } = useServices();
-  const isConnected = useConnectionStore((state) => state.isConnected);
-  const [answer, setAnswer] = useState<{
+  const [response, setResponse] = useState<{
     orgId: string;
-    options: SignInOptions;
+    options: SignInOptions | null;
   }>();
   const parsedOrgId = parseOrgId(orgIdText);
   const typedOrgId = parsedOrgId.ok ? parsedOrgId.value : null;
@@ -25,18 +23,25 @@ export function useSignInOptions(
 
   useEffect(() => {
     let isCurrent = true;
-    if (orgId && isConnected) {
-      biometrics
-        .fetchSignInOptions(orgId)
-        .then(
-          (options) => isCurrent && setAnswer({ orgId, options }),
-          ignoreError
-        );
+    async function fetchWithRetry(): Promise<void> {
+      while (orgId && isCurrent) {
+        const options = await biometrics
+          .fetchSignInOptions(orgId)
+          .catch(() => null);
+        if (isCurrent) {
+          setResponse({ orgId, options });
+        }
+        if (options) {
+          return;
+        }
+        await sleep(RETRY_DELAY_MS);
+      }
     }
+    void fetchWithRetry();
     return () => {
       isCurrent = false;
     };
-  }, [biometrics, orgId, isConnected, revision]);
+  }, [biometrics, orgId, revision]);
 
-  return answer?.orgId === typedOrgId ? answer.options : null;
+  return response?.orgId === typedOrgId ? response.options : undefined;
 }

@@ -18,8 +18,15 @@ export function DecisionControls({
   flow,
 }: DecisionControlsProps): ReactElement {
   const { t } = useTranslation();
-  const { included, changed, setAside, outcome, input, task, sendDecision } =
-    flow;
+  const {
+    includedPayments,
+    changedPayments,
+    deferredPayments,
+    outcome,
+    input,
+    task,
+    sendDecision,
+  } = flow;
   const fieldProps = {
     value: input.text,
     error: input.error,
@@ -28,8 +35,8 @@ export function DecisionControls({
 
   function handleReview(): void {
     closeDecision();
-    if (changed[0]) {
-      request.onReview(changed[0].id);
+    if (changedPayments[0]) {
+      request.onReview(changedPayments[0].id);
     }
   }
 
@@ -40,13 +47,13 @@ export function DecisionControls({
   }
 
   if (outcome) {
-    return setAside.length > 0 ? (
+    return deferredPayments.length > 0 ? (
       <Button label={t('actions.review')} onPress={flow.reviewNextFlagged} />
     ) : (
       <Button label={t('common.done')} onPress={closeDecision} />
     );
   }
-  if (included.length === 0) {
+  if (includedPayments.length === 0) {
     return <Button label={t('actions.review')} onPress={handleReview} />;
   }
   if (request.action === 'reject') {
@@ -55,7 +62,7 @@ export function DecisionControls({
         <Field {...fieldProps} multiline label={t('common.reason')} />
         <SubmitButton
           label={t('actions.confirm')}
-          action={task}
+          task={task}
           onPress={handleReject}
         />
       </>
@@ -68,7 +75,7 @@ export function DecisionControls({
       )}
       <IdentityCheck
         purpose={request.action}
-        action={task}
+        task={task}
         onValidate={input.validateText}
         onCredential={sendDecision}
       />

@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../../hooks/useMember';
-import { useConnectionStore } from '../../../stores/connectionStore';
 import {
   closeDecision,
   type DecisionRequest,
@@ -24,12 +23,22 @@ export function DecisionSheet({ request }: DecisionSheetProps): ReactElement {
   const { t } = useTranslation();
   const { action } = request;
   const flow = useDecision(request);
-  const { included, changed, setAside, outcome, input } = flow;
-  const isSending = useConnectionStore(
-    (state) => state.requestStatus === 'sending'
-  );
+  const {
+    includedPayments,
+    changedPayments,
+    deferredPayments,
+    outcome,
+    input,
+    task,
+  } = flow;
+  const [isMinimized, setIsMinimized] = useState(false);
   const name = getDecisionName(action, request.payments, useMember().user);
-  const isConfirming = !outcome && included.length > 0;
+  const isConfirming = !outcome && includedPayments.length > 0;
+
+  // A sheet closed while its outcome is unknown comes back with the result.
+  if (isMinimized && !task.isBusy) {
+    setIsMinimized(false);
+  }
 
   return (
     <Sheet
@@ -37,17 +46,20 @@ export function DecisionSheet({ request }: DecisionSheetProps): ReactElement {
         outcome
           ? t('decision.result')
           : t(`decision.title.${name}`, {
-              count: included.length || changed.length,
+              count: includedPayments.length || changedPayments.length,
             })
       }
-      isClosable={!isSending}
-      onClose={closeDecision}
+      isOpen={!isMinimized}
+      isBusy={task.isBusy}
+      onClose={task.isBusy ? () => setIsMinimized(true) : closeDecision}
       footer={
         <>
-          {setAside.length > 0 && (
+          {deferredPayments.length > 0 && (
             <Notice
               tone="warning"
-              message={t('decision.setAside', { count: setAside.length })}
+              message={t('decision.setAside', {
+                count: deferredPayments.length,
+              })}
             />
           )}
           <DecisionControls request={request} flow={flow} />
@@ -55,12 +67,14 @@ export function DecisionSheet({ request }: DecisionSheetProps): ReactElement {
       }
     >
       {outcome && <BatchOutcome name={name} outcome={outcome} />}
-      {!outcome && changed.length > 0 && <ChangedPayments payments={changed} />}
+      {!outcome && changedPayments.length > 0 && (
+        <ChangedPayments payments={changedPayments} />
+      )}
       {isConfirming && action === 'reject' && (
-        <RejectionSummary payments={included} input={input} />
+        <RejectionSummary payments={includedPayments} input={input} />
       )}
       {isConfirming && action !== 'reject' && (
-        <ApprovalSummary payments={included} />
+        <ApprovalSummary payments={includedPayments} />
       )}
     </Sheet>
   );

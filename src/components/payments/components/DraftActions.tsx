@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pickPaymentFields, type Payment } from '../../../../domain';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAsyncTask } from '../../../hooks/useAsyncTask';
 import { useCanAct } from '../../../hooks/useCanAct';
 import { Button, ButtonRow, ConfirmSheet, ErrorNotice } from '../../ui';
 import { useDraftRequests } from '../hooks/useDraftRequests';
@@ -15,7 +15,7 @@ export function DraftActions({ draft }: DraftActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { savePayment, cancelDraft } = useDraftRequests();
-  const { isBusy, error, runTask } = useAsyncAction();
+  const { isBusy, error, runTask } = useAsyncTask();
   const [isCancelling, setIsCancelling] = useState(false);
   const isDisabled = !useCanAct() || isBusy;
   const content = {

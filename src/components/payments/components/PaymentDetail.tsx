@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { canActOnPayment, hasRole, type Payment } from '../../../../domain';
 import { useMember } from '../../../hooks/useMember';
-import { Button, Card, Columns, Notice, Screen } from '../../ui';
+import { Card, Columns, Screen } from '../../ui';
 import { useReviewedPayment } from '../hooks/useReviewedPayment';
 import { hasAnyDecision } from '../utils/decisions';
 import { CopyToDraftButton } from './CopyToDraftButton';
@@ -13,6 +12,7 @@ import { EarlierPayments } from './EarlierPayments';
 import { PaymentFacts } from './PaymentFacts';
 import { PaymentHero } from './PaymentHero';
 import { PaymentWarnings } from './PaymentWarnings';
+import { ReviewPrompt } from './ReviewPrompt';
 import { RiskBanner } from './RiskBanner';
 import { Trail } from './Trail';
 
@@ -27,22 +27,12 @@ export function PaymentDetail({
   payment,
   onDecided,
 }: PaymentDetailProps): ReactElement {
-  const { t } = useTranslation();
   const { user } = useMember();
   const { hasChanged, markReviewed } = useReviewedPayment(payment);
 
   function renderFooter(): ReactElement | null {
     if (hasChanged) {
-      return (
-        <>
-          <Notice tone="warning" message={t('errors.version_conflict')} />
-          <Button
-            variant="secondary"
-            label={t('actions.review')}
-            onPress={markReviewed}
-          />
-        </>
-      );
+      return <ReviewPrompt onReview={markReviewed} />;
     }
     if (canActOnPayment(user, payment, 'edit')) {
       return <DraftActions draft={payment} />;

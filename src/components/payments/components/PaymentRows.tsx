@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl } from 'react-native';
 import { MAX_BATCH_SIZE } from '../../../../domain';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAsyncTask } from '../../../hooks/useAsyncTask';
 import { useServices } from '../../../hooks/useServices';
 import { useDecisionStore } from '../../../stores/decisionStore';
 import type { PaymentList } from '../../../stores/paymentSelectors';
@@ -30,7 +30,7 @@ export function PaymentRows({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { sync } = useServices();
-  const refresh = useAsyncAction();
+  const refresh = useAsyncTask();
   const { rows: list, setTouching } = useStableRows(
     liveList,
     useDecisionStore(({ request }) => request !== null)

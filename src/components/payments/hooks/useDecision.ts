@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/shallow';
 import {
   AppError,
   getCurrentRisk,
@@ -9,17 +10,13 @@ import {
   type ErrorCode,
   type Payment,
 } from '../../../../domain';
-import {
-  useAsyncAction,
-  type AsyncAction,
-} from '../../../hooks/useAsyncAction';
+import { useAsyncTask, type AsyncTask } from '../../../hooks/useAsyncTask';
 import { useMember } from '../../../hooks/useMember';
 import { useServices } from '../../../hooks/useServices';
 import type { Credential } from '../../../services/access/credentials';
 import { storeRepliedPayments, useDataStore } from '../../../stores/dataStore';
 import {
   closeDecision,
-  useDecisionStore,
   type DecisionRequest,
 } from '../../../stores/decisionStore';
 import { findPayment } from '../../../stores/paymentSelectors';
@@ -41,14 +38,14 @@ export interface Outcome {
 
 export interface DecisionFlow {
   /** The reviewed payments that will be sent. */
-  included: Payment[];
+  includedPayments: Payment[];
   /** The current versions of the payments that changed after review. */
-  changed: Payment[];
-  setAside: Payment[];
+  changedPayments: Payment[];
+  deferredPayments: Payment[];
   /** Set when the server's answer needs more than a toast. */
   outcome: Outcome | null;
   input: DecisionInput;
-  task: AsyncAction;
+  task: AsyncTask;
   sendDecision(credential?: Credential): Promise<void>;
   reviewNextFlagged(): void;
 }
@@ -84,20 +81,21 @@ export function useDecision(request: DecisionRequest): DecisionFlow {
   const { requests } = useServices();
   const { user, organization } = useMember();
   const { roster } = organization;
-  const task = useAsyncAction();
+  const task = useAsyncTask();
   const [batch, setBatch] = useState(() =>
     createBatch(action, request.payments, roster)
   );
-  const [sentPayments, setSentPayments] = useState<Payment[]>([]);
+  const [includedPayments, setIncludedPayments] = useState(batch.payments);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
   const latestVersions = useLatestVersions(batch.payments);
-  // While the request is in flight, newer versions are its own work.
-  const included = task.isBusy
-    ? sentPayments
-    : batch.payments.filter(
-        ({ version }, index) => version >= (latestVersions[index]?.version ?? 0)
-      );
+  const unchangedPayments = batch.payments.filter(
+    ({ version }, index) => version >= (latestVersions[index]?.version ?? 0)
+  );
+  // Fixed from the confirming tap on, when newer versions may be this request's own work.
+  if (!task.isBusy && !shallow(includedPayments, unchangedPayments)) {
+    setIncludedPayments(unchangedPayments);
+  }
   const [firstPayment] = batch.payments;
   const isFlagged =
     batch.payments.length === 1 &&
@@ -105,29 +103,8 @@ export function useDecision(request: DecisionRequest): DecisionFlow {
     getCurrentRisk(firstPayment, roster).riskFlag;
   const input = useDecisionInput(action, isFlagged ? firstPayment : null);
 
-  function presentOutcome({ decidedCount, failures }: Outcome): void {
-    const isStillOpen = useDecisionStore.getState().request === request;
-    if (isStillOpen && (failures.length > 0 || batch.setAside.length > 0)) {
-      setOutcome({ decidedCount, failures });
-      return;
-    }
-    if (failures.length > 0) {
-      showToast(t('decision.failed', { count: failures.length }), 'warning');
-    } else {
-      showToast(
-        t(`decision.done.${getDecisionName(action, included, user)}`, {
-          count: decidedCount,
-        })
-      );
-    }
-    if (isStillOpen) {
-      closeDecision();
-    }
-  }
-
   async function sendDecision(credential?: Credential): Promise<void> {
-    setSentPayments(included);
-    const items = included.map((payment) =>
+    const items = includedPayments.map((payment) =>
       toDecisionItem(payment, input.typedAmount)
     );
     const { results } = await requests.sendRequest(
@@ -148,22 +125,28 @@ export function useDecision(request: DecisionRequest): DecisionFlow {
     const decidedIds = results
       .filter(({ ok }) => ok)
       .map(({ paymentId }) => paymentId);
-    presentOutcome({ decidedCount: decidedIds.length, failures });
+    if (failures.length > 0 || batch.deferredPayments.length > 0) {
+      setOutcome({ decidedCount: decidedIds.length, failures });
+    } else {
+      const name = getDecisionName(action, includedPayments, user);
+      showToast(t(`decision.done.${name}`, { count: decidedIds.length }));
+      closeDecision();
+    }
     request.onDecided?.(decidedIds);
   }
 
   return {
-    included,
-    changed: latestVersions.filter(
-      ({ id }) => !included.some((payment) => payment.id === id)
+    includedPayments,
+    changedPayments: latestVersions.filter(
+      ({ id }) => !includedPayments.some((payment) => payment.id === id)
     ),
-    setAside: batch.setAside,
+    deferredPayments: batch.deferredPayments,
     outcome,
     input,
     task,
     sendDecision,
     reviewNextFlagged() {
-      setBatch(createBatch(action, batch.setAside, roster));
+      setBatch(createBatch(action, batch.deferredPayments, roster));
       setOutcome(null);
       input.setText('');
     },

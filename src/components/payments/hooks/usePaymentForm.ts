@@ -10,10 +10,7 @@ import {
   type PlainDate,
 } from '../../../../domain';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import {
-  useAsyncAction,
-  type AsyncAction,
-} from '../../../hooks/useAsyncAction';
+import { useAsyncTask, type AsyncTask } from '../../../hooks/useAsyncTask';
 import { useMainAccount } from '../../../hooks/useMainAccount';
 import { useMember } from '../../../hooks/useMember';
 import { toResolverError } from '../../../hooks/useSchemaForm';
@@ -26,8 +23,12 @@ export type SaveMode = 'draft' | 'submit' | 'submitAndAdd';
 
 interface PaymentForm {
   form: UseFormReturn<PaymentFields>;
-  task: AsyncAction;
+  task: AsyncTask;
   hasUnsavedChanges: boolean;
+  /** Another device changed the draft that is being edited. */
+  hasDraftChanged: boolean;
+  /** Shows the stored draft. The form keeps what was typed. */
+  reviewDraft(): void;
   saveForm(mode: SaveMode): void;
 }
 
@@ -51,14 +52,11 @@ export function usePaymentForm({
   const { locale, formatAmount } = useFormat();
   const mainAccount = useMainAccount();
   const { savePayment } = useDraftRequests();
-  const task = useAsyncAction();
+  const task = useAsyncTask();
   const { payment: storedDraft } = usePayment(openedDraft?.paymentId ?? null);
   const [savedPaymentId, setSavedPaymentId] = useState<string | null>(null);
-  // Once the user has been told of a conflict, saving again replaces the newer version.
-  const draft =
-    task.error === 'version_conflict' && storedDraft
-      ? { paymentId: storedDraft.id, version: storedDraft.version }
-      : openedDraft;
+  const [draft, setDraft] = useState(openedDraft);
+  const isSaved = savedPaymentId !== null;
 
   const emptyFields: PaymentFields = {
     debitAccountId: mainAccount?.id ?? '',
@@ -107,7 +105,17 @@ export function usePaymentForm({
   return {
     form,
     task,
-    hasUnsavedChanges: form.formState.isDirty && savedPaymentId === null,
+    hasUnsavedChanges: form.formState.isDirty && !isSaved,
+    hasDraftChanged:
+      !task.isBusy &&
+      !isSaved &&
+      (storedDraft?.version ?? 0) > (draft?.version ?? 0),
+    reviewDraft() {
+      if (storedDraft) {
+        setDraft({ paymentId: storedDraft.id, version: storedDraft.version });
+        navigation.push('PaymentDetail', { paymentId: storedDraft.id });
+      }
+    },
     saveForm: (mode) =>
       form.handleSubmit((validFields) =>
         task.runTask(() => sendFields(validFields, mode))

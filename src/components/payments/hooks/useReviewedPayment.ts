@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import type { Payment } from '../../../../domain';
-import { useConnectionStore } from '../../../stores/connectionStore';
+import {
+  selectIsAwaitingReply,
+  useConnectionStore,
+} from '../../../stores/connectionStore';
 import { useDataStore } from '../../../stores/dataStore';
 
 interface ReviewedPayment {
@@ -16,9 +19,7 @@ export function useReviewedPayment(payment: Payment): ReviewedPayment {
   );
   const reply = useDataStore((state) => state.repliedPayments[payment.id]);
   // The listener can deliver this device's own change before the reply identifies it.
-  const isAwaitingReply = useConnectionStore(
-    (state) => state.requestStatus !== 'idle'
-  );
+  const isAwaitingReply = useConnectionStore(selectIsAwaitingReply);
 
   const isOwnChange =
     reply?.isOwnChange === true && reply.payment.version === payment.version;

@@ -8,7 +8,7 @@ import {
 export interface Batch {
   payments: Payment[];
   /** Flagged payments, which are offered one at a time afterwards. */
-  setAside: Payment[];
+  deferredPayments: Payment[];
 }
 
 export function createBatch(
@@ -22,6 +22,6 @@ export function createBatch(
       : payments.filter((payment) => getCurrentRisk(payment, roster).riskFlag);
   const routine = payments.filter((payment) => !flagged.includes(payment));
   return routine.length > 0
-    ? { payments: routine, setAside: flagged }
-    : { payments: flagged.slice(0, 1), setAside: flagged.slice(1) };
+    ? { payments: routine, deferredPayments: flagged }
+    : { payments: flagged.slice(0, 1), deferredPayments: flagged.slice(1) };
 }

@@ -76,11 +76,11 @@ export function searchEntries<Item>(
   query: string
 ): Item[] {
   const words = splitWords(query);
-  // Words match in any order, but the groups of an IBAN, reference or amount belong together.
-  const terms = words.some((word) => /\d/.test(word))
+  // Words match in any order, but the groups of an IBAN or an amount belong together.
+  const terms = words.every((word) => /\d/.test(word))
     ? [words.join('')]
     : words;
-  if (terms.length === 0) {
+  if (words.length === 0) {
     return [];
   }
   const matchesAmount = createAmountMatcher(query);

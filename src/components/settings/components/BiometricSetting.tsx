@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAsyncTask } from '../../../hooks/useAsyncTask';
 import { useCanAct } from '../../../hooks/useCanAct';
 import { useMember } from '../../../hooks/useMember';
 import { useServices } from '../../../hooks/useServices';
@@ -13,7 +13,7 @@ export function BiometricSetting(): ReactElement {
   const { user } = useMember();
   const { isEnrolled, denial } = useBiometricStatus();
   const canAct = useCanAct();
-  const { isBusy, error, runTask } = useAsyncAction();
+  const { isBusy, error, runTask } = useAsyncTask();
   const [isEnrolling, setIsEnrolling] = useState(false);
 
   return (

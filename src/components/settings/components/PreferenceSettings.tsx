@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Preferences } from '../../../../domain';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import type { Locale, Preferences } from '../../../../domain';
+import { useAsyncTask } from '../../../hooks/useAsyncTask';
 import { useCanAct } from '../../../hooks/useCanAct';
 import { useMember } from '../../../hooks/useMember';
 import { useReportingCurrency } from '../../../hooks/useReportingCurrency';
 import { useServices } from '../../../hooks/useServices';
 import { LANGUAGES, useFormat } from '../../../i18n';
+import { useProfileStore } from '../../../stores/profileStore';
 import {
   AppText,
   Button,
@@ -27,7 +28,7 @@ export function PreferenceSettings(): ReactElement {
   const { locale } = useFormat();
   const currency = useReportingCurrency();
   const permission = useAlertPermission();
-  const { isBusy, error, runTask } = useAsyncAction();
+  const { isBusy, error, runTask } = useAsyncTask();
   const [openPicker, setOpenPicker] = useState<'language' | 'currency' | null>(
     null
   );
@@ -35,6 +36,14 @@ export function PreferenceSettings(): ReactElement {
 
   function savePreferences(preferences: Partial<Preferences>): void {
     void runTask(() => database.savePreferences(user.id, preferences));
+  }
+
+  function handleLanguageSelect(newLocale: Locale): void {
+    useProfileStore.setState({
+      locale: newLocale,
+      isLocaleUnsaved: newLocale !== user.locale,
+    });
+    savePreferences({ locale: newLocale });
   }
 
   return (
@@ -78,7 +87,7 @@ export function PreferenceSettings(): ReactElement {
       )}
       {openPicker === 'language' && (
         <LanguagePicker
-          onSelect={(newLocale) => savePreferences({ locale: newLocale })}
+          onSelect={handleLanguageSelect}
           onClose={() => setOpenPicker(null)}
         />
       )}

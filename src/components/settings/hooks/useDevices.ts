@@ -1,16 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { UserDevice } from '../../../../domain';
-import {
-  useAsyncAction,
-  type AsyncAction,
-} from '../../../hooks/useAsyncAction';
+import { useAsyncTask, type AsyncTask } from '../../../hooks/useAsyncTask';
 import { useServices } from '../../../hooks/useServices';
 
 export interface ListedDevice extends UserDevice {
   isCurrent: boolean;
 }
 
-interface Devices extends Pick<AsyncAction, 'isBusy' | 'error'> {
+interface Devices extends Pick<AsyncTask, 'isBusy' | 'error'> {
   devices: ListedDevice[] | undefined;
   reloadDevices(): void;
   removeDevice(deviceId: string): void;
@@ -18,7 +15,7 @@ interface Devices extends Pick<AsyncAction, 'isBusy' | 'error'> {
 
 export function useDevices(): Devices {
   const { api, device } = useServices();
-  const { isBusy, error, runTask } = useAsyncAction();
+  const { isBusy, error, runTask } = useAsyncTask();
   const [devices, setDevices] = useState<ListedDevice[]>();
 
   async function fetchDevices(): Promise<void> {

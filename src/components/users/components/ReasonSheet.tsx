@@ -7,7 +7,7 @@ import {
   rolesSchema,
   type Role,
 } from '../../../../domain';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAsyncTask } from '../../../hooks/useAsyncTask';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import type { Credential } from '../../../services/access/credentials';
 import { showToast } from '../../../stores/uiStore';
@@ -41,7 +41,7 @@ export function ReasonSheet({
   onClose,
 }: ReasonSheetProps): ReactElement {
   const { t } = useTranslation();
-  const action = useAsyncAction();
+  const task = useAsyncTask();
   const { control, handleSubmit, trigger, getValues } = useSchemaForm(
     changeSchema,
     { reason: '', roles: initialRoles ?? [] }
@@ -56,6 +56,7 @@ export function ReasonSheet({
   return (
     <Sheet
       title={title}
+      isBusy={task.isBusy}
       onClose={onClose}
       footer={
         <>
@@ -68,15 +69,15 @@ export function ReasonSheet({
           {needsStepUp ? (
             <IdentityCheck
               purpose="confirm"
-              action={action}
+              task={task}
               onValidate={() => trigger()}
               onCredential={sendChange}
             />
           ) : (
             <SubmitButton
               label={t('actions.confirm')}
-              action={action}
-              onPress={handleSubmit(() => action.runTask(sendChange))}
+              task={task}
+              onPress={handleSubmit(() => task.runTask(sendChange))}
             />
           )}
         </>

@@ -4,7 +4,7 @@ import { getErrorCode, type ErrorCode } from '../../domain';
 import { useSessionStore } from '../stores/sessionStore';
 import { showToast } from '../stores/uiStore';
 
-export interface AsyncAction {
+export interface AsyncTask {
   isBusy: boolean;
   error: ErrorCode | null;
   /** Ignored while an earlier task runs, so that a double tap acts once. */
@@ -12,7 +12,7 @@ export interface AsyncAction {
 }
 
 /** Tracks one task at a time. If its component has gone, a failure shows as a toast. */
-export function useAsyncAction(): AsyncAction {
+export function useAsyncTask(): AsyncTask {
   const { t } = useTranslation();
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState<ErrorCode | null>(null);
