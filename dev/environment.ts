@@ -7,7 +7,6 @@ export const PORTS = {
   auth: firebaseConfig.emulators.auth.port,
   firestore: firebaseConfig.emulators.firestore.port,
   functions: firebaseConfig.emulators.functions.port,
-  functionsInspector: 9339,
   preview: 5173,
   identityProvider: 5174,
 };

@@ -24,6 +24,13 @@ const EMULATOR_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: 'none',
 };
 
+/**
+ * Otherwise the emulator starts a process for each concurrent call. The single
+ * process of `--inspect-functions` starts faster, but under load it hands about
+ * one call in 1,000 to the wrong function (Firebase CLI 14.27).
+ */
+const SEQUENTIAL_FUNCTIONS = { FUNCTIONS_EMULATOR_PARALLEL: '1' };
+
 export async function startEmulators(
   names: EmulatorName[]
 ): Promise<Emulators> {
@@ -41,20 +48,18 @@ export async function startEmulators(
     DEMO_PROJECT_ID,
   ];
   if (names.includes('functions')) {
-    await requireFreePort(PORTS.functionsInspector, 'functions inspector');
     execFileSync(
       'npm',
       ['run', '--silent', 'bundle', '--workspace', 'functions'],
       { stdio: 'inherit' }
     );
-    // Without this flag the emulator starts a process per function and concurrent call.
-    cliArguments.push('--inspect-functions', String(PORTS.functionsInspector));
   }
 
   Object.assign(process.env, EMULATOR_ENVIRONMENT);
   // Detached, so that Ctrl-C reaches the CLI once: a second SIGINT makes it orphan Java.
   const cli = spawn('firebase', cliArguments, {
     detached: true,
+    env: { ...process.env, ...SEQUENTIAL_FUNCTIONS },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const log = createWriteStream(LOG_FILE);

@@ -5,7 +5,6 @@ import { generateEpisodes } from './scenario';
 
 const SEED = 1;
 const EPISODE_COUNT = 2;
-const TIMEOUT_MS = 180_000;
 
 let results;
 
@@ -13,7 +12,7 @@ beforeAll(async () => {
   results = await Promise.all(
     generateEpisodes(SEED, EPISODE_COUNT).map(runEpisode)
   );
-}, TIMEOUT_MS);
+});
 
 test('the checker finds no violation', () => {
   expect(results.flatMap(({ violations }) => violations)).toEqual([]);
