@@ -21,7 +21,7 @@ connectEmulators(clients);
 const pushChannel = createLocalPushChannel(clients, browserDevice.alerts);
 const services = createServices({ ...browserDevice, pushChannel }, clients);
 
-Object.assign(window, { standIn: standInControls, services });
+Object.assign(window, { standIn: standInControls });
 createRoot(document.getElementById('root') as HTMLElement).render(
   <App services={services} />
 );

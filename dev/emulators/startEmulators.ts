@@ -15,6 +15,8 @@ export interface Emulators {
 }
 
 const LOG_FILE = 'emulators.log';
+// In a short run, the optimizing compiler and parallel collector cost more CPU than they save.
+const JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 /** Points the Admin SDK at the emulators, in this process and its children. */
 const EMULATOR_ENVIRONMENT = {
@@ -59,6 +61,7 @@ export async function startEmulators(
   // Detached, so that Ctrl-C reaches the CLI once: a second SIGINT makes it orphan Java.
   const cli = spawn('firebase', cliArguments, {
     detached: true,
+    env: { JAVA_TOOL_OPTIONS, ...process.env },
     env: { ...process.env, ...SEQUENTIAL_FUNCTIONS },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, CountBadge, Icon, Touchable } from '../components/ui';
-import { spacing } from '../theme';
+import { layout, spacing } from '../theme';
 import type { TabParamList } from './types';
 
 interface TabButtonProps {
@@ -44,10 +44,7 @@ export function TabButton({
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
-        <Icon icon={ICONS[name]} tone={tone} />
-        {badge !== undefined && <CountBadge text={badge} />}
-      </View>
+      <Icon icon={ICONS[name]} tone={tone} />
       <AppText
         variant="caption"
         tone={tone}
@@ -57,6 +54,11 @@ export function TabButton({
       >
         {label}
       </AppText>
+      {badge !== undefined && (
+        <View style={styles.badgeAnchor}>
+          <CountBadge text={badge} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -72,4 +74,9 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   label: { fontSize: 12 },
+  badgeAnchor: {
+    position: 'absolute',
+    top: spacing.md,
+    width: layout.iconSize,
+  },
 });

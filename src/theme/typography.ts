@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 // Weight comes from the family name alone: with `fontWeight`, Android uses the system font.
 export const fonts = {
@@ -7,7 +7,7 @@ export const fonts = {
   bold: 'Inter-Bold',
 } as const;
 
-export const textStyles = {
+export const textStyles = StyleSheet.create({
   figure: { fontFamily: fonts.bold, fontSize: 34 },
   title: {
     fontFamily: fonts.bold,
@@ -22,6 +22,6 @@ export const textStyles = {
   detail: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 17 },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof textStyles;

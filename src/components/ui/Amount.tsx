@@ -22,5 +22,9 @@ export function Amount({ amount, currency, tone }: AmountProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  amount: { fontVariant: ['tabular-nums'] },
+  amount: {
+    marginLeft: 'auto',
+    textAlign: 'right',
+    fontVariant: ['tabular-nums'],
+  },
 });

@@ -65,5 +65,8 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
     boxShadow: `0 0 0 1px ${colors.accent}`,
   },
-  invalid: { borderColor: colors.danger },
+  invalid: {
+    borderColor: colors.danger,
+    boxShadow: `0 0 0 1px ${colors.danger}`,
+  },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Money } from '../../../domain';
 import { useFormat } from '../../i18n';
 import { textStyles } from '../../theme';
@@ -11,8 +11,10 @@ interface LargeAmountProps extends Money {
 
 /** An upper bound for a grouped amount in Inter Bold, in em. */
 const MEAN_CHARACTER_WIDTH = 0.6;
+const CURRENCY_WIDTH = 48;
+const LINE_HEIGHT_RATIO = 1.25;
 
-/** A screen's main figure. It shrinks so that the digits stay on one line. */
+/** A screen's main figure. It shrinks to stay on one line, but not below body text. */
 export function LargeAmount({
   amount,
   currency,
@@ -21,36 +23,36 @@ export function LargeAmount({
   const text = useFormat().formatAmount(amount, currency);
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
+  const fittingSize =
+    (width / fontScale - CURRENCY_WIDTH) / (text.length * MEAN_CHARACTER_WIDTH);
   const fontSize = Math.min(
     textStyles.figure.fontSize,
-    width / (text.length * MEAN_CHARACTER_WIDTH * fontScale)
+    Math.max(fittingSize, textStyles.body.fontSize / fontScale)
+  );
+  // A nested line height applies to the whole line, so both parts share one.
+  const lineHeight = Math.max(
+    fontSize * LINE_HEIGHT_RATIO,
+    textStyles.strong.lineHeight
   );
 
   return (
-    // A hidden screen reports a width of 0.
-    <View
-      style={styles.container}
+    <AppText
+      variant="figure"
+      isCentered={isCentered}
+      style={[styles.figure, { fontSize, lineHeight }]}
+      // A hidden screen reports a width of 0.
       onLayout={({ nativeEvent }) =>
         setWidth(nativeEvent.layout.width || width)
       }
     >
-      <AppText
-        variant="figure"
-        isCentered={isCentered}
-        style={[styles.figure, { fontSize }]}
-      >
-        {text}{' '}
-        <AppText variant="strong" tone="quiet" style={styles.currency}>
-          {currency}
-        </AppText>
+      {text}{' '}
+      <AppText variant="strong" tone="quiet" style={{ lineHeight }}>
+        {currency}
       </AppText>
-    </View>
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: 'stretch' },
-  figure: { fontVariant: ['tabular-nums'], lineHeight: 42 },
-  // A nested line height applies to the whole line, and a smaller one would clip the digits.
-  currency: { lineHeight: 42 },
+  figure: { alignSelf: 'stretch', fontVariant: ['tabular-nums'] },
 });

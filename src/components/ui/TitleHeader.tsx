@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Row } from './Row';
@@ -9,14 +9,21 @@ interface TitleHeaderProps {
   children?: ReactNode;
 }
 
+const MIN_LARGE_TITLE_WIDTH = 360;
+
 /** The header of a tab's root screen. */
 export function TitleHeader({
   title,
   children,
 }: TitleHeaderProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
   return (
     <Row isSpread style={styles.header}>
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+      <AppText
+        role="heading"
+        variant={isNarrow ? 'heading' : 'title'}
+        maxFontSizeMultiplier={1.4}
+      >
         {title}
       </AppText>
       <View style={styles.actions}>{children}</View>

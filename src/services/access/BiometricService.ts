@@ -15,7 +15,6 @@ import { useSessionStore } from '../../stores/sessionStore';
 import { ignoreError } from '../async';
 import {
   BiometricError,
-  type BiometricErrorCode,
   type BiometricKind,
   type BiometricPrompt,
   type Device,
@@ -49,10 +48,6 @@ function getPrompt(): BiometricPrompt {
     title: i18n.t('biometrics.prompt'),
     cancelLabel: i18n.t('common.cancel'),
   };
-}
-
-function getBiometricErrorCode(error: unknown): BiometricErrorCode {
-  return error instanceof BiometricError ? error.code : 'unavailable';
 }
 
 function setFailureCount(failureCount: number): void {
@@ -103,9 +98,7 @@ export class BiometricService {
         getPrompt()
       );
     } catch (error) {
-      throw new AppError(
-        await this.recordPromptFailure(getBiometricErrorCode(error))
-      );
+      throw new AppError(await this.recordPromptFailure(error));
     }
     return hex.encode(ed25519.getPublicKey(privateKey));
   }
@@ -123,9 +116,7 @@ export class BiometricService {
     try {
       privateKey = await this.device.biometrics.readSecret(getPrompt());
     } catch (error) {
-      throw new AppError(
-        await this.recordPromptFailure(getBiometricErrorCode(error))
-      );
+      throw new AppError(await this.recordPromptFailure(error));
     }
     setFailureCount(0);
     const signature = ed25519.sign(
@@ -159,10 +150,11 @@ export class BiometricService {
     await this.device.biometrics.deleteSecret().catch(ignoreError);
   }
 
-  private async recordPromptFailure(
-    code: BiometricErrorCode
-  ): Promise<ErrorCode> {
-    switch (code) {
+  private async recordPromptFailure(error: unknown): Promise<ErrorCode> {
+    if (!(error instanceof BiometricError)) {
+      return 'unexpected';
+    }
+    switch (error.code) {
       case 'cancelled':
         return 'biometric_cancelled';
       case 'unavailable':

@@ -33,6 +33,7 @@ export function ViewChips({ view, onChange }: ViewChipsProps): ReactElement {
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
       contentContainerStyle={styles.chips}
     >
       <Chip
@@ -53,6 +54,7 @@ export function ViewChips({ view, onChange }: ViewChipsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0 },
   chips: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
