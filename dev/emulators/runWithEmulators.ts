@@ -8,9 +8,10 @@ const INTERRUPTED_EXIT_CODE = 130;
  */
 export async function runWithEmulators(
   names: EmulatorName[],
-  task: (interruption: AbortSignal) => Promise<number>
+  task: (interruption: AbortSignal) => Promise<number>,
+  configPath: string = 'firebase.json'
 ): Promise<never> {
-  const emulators = await startEmulators(names);
+  const emulators = await startEmulators(names, configPath);
   const interruption = new AbortController();
   const interrupted = new Promise<number>((resolve) => {
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {

@@ -34,7 +34,8 @@ const EMULATOR_ENVIRONMENT = {
 const SEQUENTIAL_FUNCTIONS = { FUNCTIONS_EMULATOR_PARALLEL: '1' };
 
 export async function startEmulators(
-  names: EmulatorName[]
+  names: EmulatorName[],
+  configPath: string
 ): Promise<Emulators> {
   requireProgram('firebase', 'The Firebase CLI');
   requireProgram('java', 'Java 17 or later');
@@ -44,6 +45,8 @@ export async function startEmulators(
 
   const cliArguments = [
     'emulators:start',
+    '--config',
+    configPath,
     '--only',
     names.join(),
     '--project',
@@ -61,8 +64,7 @@ export async function startEmulators(
   // Detached, so that Ctrl-C reaches the CLI once: a second SIGINT makes it orphan Java.
   const cli = spawn('firebase', cliArguments, {
     detached: true,
-    env: { JAVA_TOOL_OPTIONS, ...process.env },
-    env: { ...process.env, ...SEQUENTIAL_FUNCTIONS },
+    env: { JAVA_TOOL_OPTIONS, ...process.env, ...SEQUENTIAL_FUNCTIONS },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const log = createWriteStream(LOG_FILE);

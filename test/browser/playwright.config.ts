@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { LAUNCH_OPTIONS } from './support/chromium';
+
+export default defineConfig({
+  outputDir: '../../test-results',
+  globalSetup: require.resolve('./support/globalSetup'),
+  fullyParallel: true,
+  workers: 2,
+  retries: 0,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: LAUNCH_OPTIONS,
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});
