@@ -9,6 +9,7 @@ import { createServerContext } from './core/context';
 import type { Receipt } from './core/records';
 import { writeNotifications } from './notifications/writeNotifications';
 import { OPERATIONS } from './operations';
+import { flushJournal } from './payments/releaseJournal';
 
 // Must match the app's functions region setting.
 setGlobalOptions({ region: 'europe-west1' });
@@ -65,3 +66,8 @@ export const updateRates = onSchedule('15 * * * *', async () => {
   }
   await updateRatesFromUrl(context, url);
 });
+
+export const flushReleaseJournal = onDocumentCreated(
+  { document: 'releaseJournals/{orgId}', retry: true },
+  ({ params }) => flushJournal(context, params.orgId)
+);

@@ -23,6 +23,7 @@ const SERVER_ONLY_PATHS = [
   'instructions/any',
   'payeeAccounts/any',
   'payeeNames/any',
+  'releaseJournals/any',
   'settings/markets',
   'paymentMessages/any',
   'importStates/any',

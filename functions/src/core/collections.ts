@@ -26,6 +26,7 @@ import type {
   PayeeName,
   RateLimit,
   Receipt,
+  ReleaseJournal,
   Session,
   SpentProof,
   UserIdReservation,
@@ -50,6 +51,7 @@ export interface Collections {
   instructions: CollectionReference<Instruction>;
   payeeAccounts: CollectionReference<PayeeAccount>;
   payeeNames: CollectionReference<PayeeName>;
+  releaseJournals: CollectionReference<ReleaseJournal>;
   latestRates: DocumentReference<Rates>;
   marketSettings: DocumentReference<MarketSettings>;
   getApprovals(paymentId: string): CollectionReference<ApprovalAction>;
@@ -81,6 +83,7 @@ export function getCollections(db: Firestore): Collections {
     instructions: getCollection('instructions'),
     payeeAccounts: getCollection('payeeAccounts'),
     payeeNames: getCollection('payeeNames'),
+    releaseJournals: getCollection('releaseJournals'),
     latestRates: getCollection<Rates>('rates').doc('latest'),
     marketSettings: getCollection<MarketSettings>('settings').doc('markets'),
     getApprovals: (paymentId) =>

@@ -3,6 +3,7 @@ import type {
   AmountsByCurrency,
   Notification,
   OperationInput,
+  Payment,
   PaymentFields,
   PlainDate,
   Submission,
@@ -133,4 +134,27 @@ export interface PayeeAccount {
 export interface PayeeName {
   paidCount: number;
   lastAccount: string;
+}
+
+export const PAYEE_PAYMENT_FIELDS = [
+  'id',
+  'orgId',
+  'status',
+  'payeeAccountKey',
+  'payeeNameKey',
+  'beneficiaryAccount',
+  'amount',
+  'currency',
+  'reference',
+  'reportingAmount',
+  'createdAt',
+  'updatedAt',
+] as const;
+
+/** The part of a payment that payee history needs. */
+export type PayeePayment = Pick<Payment, (typeof PAYEE_PAYMENT_FIELDS)[number]>;
+
+/** Releases that are not in the payee records yet. Its ID is the organization's. */
+export interface ReleaseJournal {
+  payments: PayeePayment[];
 }

@@ -16,8 +16,9 @@ import {
   type Scope,
 } from '../access/guard';
 import { writeInstruction } from './instructions';
-import { getPayeeRefs, recordRejection, recordRelease } from './payeeHistory';
+import { getPayeeRefs, recordRejection } from './payeeHistory';
 import { recordAction } from './recordAction';
+import { appendToJournal } from './releaseJournal';
 
 function matchesReviewedItem(payment: Payment, item: DecisionItem): boolean {
   return (
@@ -81,17 +82,16 @@ async function completeReleases(
   scope: Scope,
   payments: Payment[]
 ): Promise<void> {
-  const { transaction } = scope;
-  await transaction.preload(
-    payments.flatMap((payment) => [
-      transaction.collections.accounts.doc(payment.debitAccountId),
-      ...getPayeeRefs(transaction, payment),
-    ])
-  );
+  const { transaction, organization } = scope;
+  const { accounts, releaseJournals } = transaction.collections;
+  await transaction.preload([
+    releaseJournals.doc(organization.id),
+    ...payments.map(({ debitAccountId }) => accounts.doc(debitAccountId)),
+  ]);
   for (const payment of payments) {
     await writeInstruction(scope, payment);
-    await recordRelease(transaction, payment);
   }
+  await appendToJournal(transaction, organization.id, payments);
 }
 
 async function completeRejections(
@@ -124,7 +124,7 @@ export const decidePayments = defineGuardedOperation({
     const decidedPayments = results.flatMap((result) =>
       result.ok ? result.payment : []
     );
-    if (input.action === 'release') {
+    if (input.action === 'release' && decidedPayments.length > 0) {
       await completeReleases(scope, decidedPayments);
     } else if (input.action === 'reject') {
       await completeRejections(scope, decidedPayments);

@@ -21,6 +21,7 @@ import { defineGuardedOperation, type Scope } from '../access/guard';
 import { generateId } from '../core/crypto';
 import { readPayeeHistory, recordSubmission } from './payeeHistory';
 import { recordAction } from './recordAction';
+import { applyJournal } from './releaseJournal';
 
 type PaymentContent = PaymentFields &
   Pick<
@@ -151,6 +152,7 @@ export const savePayment = defineGuardedOperation({
       payment = recordAction(scope, payment, { action: 'edit', requestId });
     }
     if (submit) {
+      await applyJournal(transaction, payment.orgId);
       const history = await readPayeeHistory(transaction, payment);
       const risk = assessRisk({
         payment,

@@ -4,11 +4,15 @@ import {
   DUPLICATE_WINDOW_MS,
   toComparisonKey,
   type PayeeHistory,
-  type Payment,
   type Timestamp,
 } from '../../../domain';
 import { hashValues } from '../core/crypto';
-import type { PayeeAccount, PayeeName, PayeeSubmission } from '../core/records';
+import type {
+  PayeeAccount,
+  PayeeName,
+  PayeePayment,
+  PayeeSubmission,
+} from '../core/records';
 import type { BufferedTransaction } from '../core/transaction';
 
 // Keeps the record under Firestore's 1 MiB document limit.
@@ -17,7 +21,7 @@ const FINGERPRINT_LENGTH = 16;
 
 export function getPayeeRefs(
   { collections }: BufferedTransaction,
-  { orgId, payeeAccountKey, payeeNameKey }: Payment
+  { orgId, payeeAccountKey, payeeNameKey }: PayeePayment
 ): [
   account: DocumentReference<PayeeAccount>,
   name: DocumentReference<PayeeName>,
@@ -28,7 +32,7 @@ export function getPayeeRefs(
   ];
 }
 
-function getFingerprint({ amount, currency, reference }: Payment): string {
+function getFingerprint({ amount, currency, reference }: PayeePayment): string {
   return hashValues(amount, currency, toComparisonKey(reference)).slice(
     0,
     FINGERPRINT_LENGTH
@@ -56,7 +60,7 @@ async function readPayeeAccount(
 
 export async function readPayeeHistory(
   transaction: BufferedTransaction,
-  payment: Payment
+  payment: PayeePayment
 ): Promise<PayeeHistory> {
   const [accountRef, nameRef] = getPayeeRefs(transaction, payment);
   await transaction.preload([accountRef, nameRef]);
@@ -73,7 +77,7 @@ export async function readPayeeHistory(
 
 function putSubmission(
   submissions: PayeeSubmission[],
-  payment: Payment
+  payment: PayeePayment
 ): PayeeSubmission[] {
   const isReleased = payment.status === 'released';
   const existing = submissions.find(
@@ -94,7 +98,7 @@ function putSubmission(
 
 export async function recordSubmission(
   transaction: BufferedTransaction,
-  payment: Payment
+  payment: PayeePayment
 ): Promise<void> {
   const [accountRef] = getPayeeRefs(transaction, payment);
   const { largestPaid, submissions } = await readPayeeAccount(
@@ -109,7 +113,7 @@ export async function recordSubmission(
 
 export async function recordRejection(
   transaction: BufferedTransaction,
-  payment: Payment
+  payment: PayeePayment
 ): Promise<void> {
   const [accountRef] = getPayeeRefs(transaction, payment);
   const { largestPaid, submissions } = await readPayeeAccount(
@@ -126,7 +130,7 @@ export async function recordRejection(
 
 export async function recordRelease(
   transaction: BufferedTransaction,
-  payment: Payment
+  payment: PayeePayment
 ): Promise<void> {
   const { amount, currency, beneficiaryAccount } = payment;
   const [accountRef, nameRef] = getPayeeRefs(transaction, payment);

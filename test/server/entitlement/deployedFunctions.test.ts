@@ -1,7 +1,11 @@
 import * as deployedFunctions from '../../../functions/src';
 import { CALLABLE_TABLE } from './callableTable';
 
-const BACKGROUND_FUNCTIONS = ['notifyOnReceipt', 'updateRates'];
+const BACKGROUND_FUNCTIONS = [
+  'flushReleaseJournal',
+  'notifyOnReceipt',
+  'updateRates',
+];
 
 test('every deployed function is in the table or is a known background function', () => {
   expect(new Set(Object.keys(deployedFunctions))).toEqual(

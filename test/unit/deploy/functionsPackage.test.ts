@@ -41,6 +41,7 @@ test('the package loads alone and exports every function', () => {
   );
   const expectedNames = [
     ...Object.keys(INPUT_SCHEMAS),
+    'flushReleaseJournal',
     'notifyOnReceipt',
     'updateRates',
   ];
