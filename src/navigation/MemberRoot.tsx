@@ -38,7 +38,9 @@ export function MemberRoot({
     [isLocked, lock]
   );
 
-  useEffect(() => void requests.reportInterruptedRequest(), [requests]);
+  useEffect(() => {
+    void requests.reportInterruptedRequest();
+  }, [requests]);
 
   const shouldEnableAlerts =
     user.notificationsEnabled && isLive && !isEnrolling;

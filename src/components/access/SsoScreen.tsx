@@ -24,7 +24,7 @@ export function SsoScreen({ page }: SsoScreenProps): ReactElement {
       hasList
       width="wide"
       header={
-        <TitleHeader title={t('signIn.sso')}>
+        <TitleHeader isCompact title={t('signIn.sso')}>
           <Button
             variant="link"
             label={t('common.cancel')}

@@ -31,7 +31,7 @@ export function BalancesScreen(): ReactElement {
       <FlatList
         data={accounts}
         renderItem={({ item }) => <AccountRow account={item} />}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={listStyles.content}
         ItemSeparatorComponent={ListSeparator}
         ListHeaderComponent={

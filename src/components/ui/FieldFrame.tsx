@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, radii, spacing } from '../../theme';
+import { colors, layout, radii } from '../../theme';
 import { AppText } from './AppText';
 import { useAnnouncement } from './useAnnouncement';
 

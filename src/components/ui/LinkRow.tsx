@@ -34,7 +34,7 @@ export function LinkRow({
       style={[isCard && cardStyles.plain, styles.row]}
     >
       <Row isSpread style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, isCard && styles.cardText]}>
           <AppText variant={isCard ? 'strong' : 'body'}>{title}</AppText>
           {Boolean(description) && (
             <AppText variant="caption" tone="quiet">
@@ -52,5 +52,7 @@ export function LinkRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   content: { flex: 1, rowGap: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  // Wraps the text before it pushes a pill onto the next line.
+  cardText: { flexBasis: 150 },
 });

@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { colors, layout, spacing } from '../../theme';
 import { ConnectionNotice } from './ConnectionNotice';
 
@@ -35,7 +36,10 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = { paddingBottom: isInTabs ? 0 : insets.bottom };
+  // The tab bar covers the bottom inset on a phone, and the left one on a tablet.
+  const isTablet = useIsTablet();
+  const paddingBottom = isInTabs && !isTablet ? 0 : insets.bottom;
+  const paddingLeft = isInTabs && isTablet ? 0 : insets.left;
   const columnStyle = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
   const isNarrow = width === 'narrow';
 
@@ -46,7 +50,7 @@ export function Screen({
         styles.screen,
         {
           paddingTop: insets.top,
-          paddingLeft: isInTabs ? 0 : insets.left,
+          paddingLeft,
           paddingRight: insets.right,
         },
       ]}
@@ -71,7 +75,10 @@ export function Screen({
         </ScrollView>
       )}
       <View
-        style={[bottomInset, Boolean(footer) && !isNarrow && styles.footerBar]}
+        style={[
+          { paddingBottom },
+          Boolean(footer) && !isNarrow && styles.footerBar,
+        ]}
       >
         {Boolean(footer) && (
           <View style={[columnStyle, styles.footer, isNarrow && styles.narrow]}>

@@ -6,6 +6,7 @@ import { Row } from './Row';
 
 interface TitleHeaderProps {
   title: string;
+  isCompact?: boolean;
   children?: ReactNode;
 }
 
@@ -14,6 +15,7 @@ const MIN_LARGE_TITLE_WIDTH = 360;
 /** The header of a tab's root screen. */
 export function TitleHeader({
   title,
+  isCompact,
   children,
 }: TitleHeaderProps): ReactElement {
   const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH;
@@ -21,7 +23,7 @@ export function TitleHeader({
     <Row isSpread style={styles.header}>
       <AppText
         role="heading"
-        variant={isNarrow ? 'heading' : 'title'}
+        variant={isCompact || isNarrow ? 'heading' : 'title'}
         maxFontSizeMultiplier={1.4}
       >
         {title}

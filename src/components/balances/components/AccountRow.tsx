@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isNegative, type Account } from '../../../../domain';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -10,7 +10,7 @@ interface AccountRowProps {
   isRaised?: boolean;
 }
 
-export function AccountRow({
+export const AccountRow = memo(function AccountRowView({
   account,
   isRaised,
 }: AccountRowProps): ReactElement {
@@ -47,4 +47,4 @@ export function AccountRow({
       </Row>
     </Touchable>
   );
-}
+});

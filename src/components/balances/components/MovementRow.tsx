@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isNegative, type Movement } from '../../../../domain';
 import { useMember } from '../../../hooks/useMember';
@@ -10,7 +10,7 @@ interface MovementRowProps {
   currency: string;
 }
 
-export function MovementRow({
+export const MovementRow = memo(function MovementRowView({
   movement,
   currency,
 }: MovementRowProps): ReactElement {
@@ -44,4 +44,4 @@ export function MovementRow({
       </Row>
     </Card>
   );
-}
+});

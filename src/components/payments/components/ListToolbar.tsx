@@ -36,7 +36,12 @@ export function ListToolbar({
 
   return (
     <View style={styles.toolbar}>
-      <AppText variant="caption" tone="quiet" style={styles.order}>
+      <AppText
+        variant="caption"
+        tone="quiet"
+        numberOfLines={2}
+        style={styles.order}
+      >
         {filterCount > 0
           ? t('filters.active', { total: filterCount })
           : t(isByValueDate ? 'list.byValueDate' : 'list.newestFirst')}

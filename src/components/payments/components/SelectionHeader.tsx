@@ -14,6 +14,7 @@ export function SelectionHeader({
   const { t } = useTranslation();
   return (
     <TitleHeader
+      isCompact
       title={t('selection.title', { total: selection.payments.length })}
     >
       <IconButton

@@ -52,12 +52,16 @@ export const SearchResults = memo(function Results({
     <SectionList<Result, { title: string }>
       sections={sections}
       renderItem={renderResult}
+      // Keys by position, so that a keystroke updates the rows instead of remounting them.
+      keyExtractor={(_item, index) => String(index)}
       renderSectionHeader={({ section }) => (
         <SectionTitle title={section.title} />
       )}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
-      windowSize={3}
+      initialNumToRender={8}
+      maxToRenderPerBatch={3}
+      windowSize={2}
       contentContainerStyle={listStyles.content}
       ItemSeparatorComponent={ListSeparator}
       ListEmptyComponent={

@@ -31,7 +31,9 @@ export function useDevices(): Devices {
     );
   }
 
-  const handleMount = useEffectEvent(() => void runTask(fetchDevices));
+  const handleMount = useEffectEvent(() => {
+    void runTask(fetchDevices);
+  });
   useEffect(() => handleMount(), []);
 
   return {
