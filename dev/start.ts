@@ -8,8 +8,23 @@ import { getEmulatorContext } from './emulators/serverContext';
 import { PORTS, PREVIEW_URL } from './environment';
 import logins from './logins.json';
 import { loadSampleData } from './sampleData/loadSampleData';
-import { BUSY_ORG_ID, SAMPLE_ORGANIZATIONS } from './sampleData/organizations';
+import { SAMPLE_ORGANIZATIONS } from './sampleData/organizations';
 import { startStandInBank } from './standInBank';
+
+const CORE_OPERATIONS = [
+  'getSignInOptions',
+  'openSession',
+  'enrollDevice',
+  'savePayment',
+  'decidePayments',
+] as const;
+
+/** Each function's first call starts a process. An empty input is refused, and changes nothing. */
+async function warmFunctions(): Promise<void> {
+  await Promise.allSettled(
+    CORE_OPERATIONS.map((name) => httpTransport(name, {}))
+  );
+}
 
 function printLogins(): void {
   for (const { fields, description } of SAMPLE_ORGANIZATIONS) {
@@ -29,18 +44,15 @@ async function servePreview(interruption: AbortSignal): Promise<number> {
   const preview = await createServer(createViteConfig('development'));
   // Imported late, because the library prints a notice that would bury a start-up error.
   const { startIdentityProvider } = await import('./identityProvider');
+  await preview.listen();
   await Promise.all([
-    preview.listen(),
     startIdentityProvider(),
     loadSampleData(context),
-  ]);
-  startStandInBank(context);
-  // Warms the bundler and the functions, so that the first sign-in is not slow.
-  await Promise.all([
+    warmFunctions(),
     preview.warmupRequest('/index.tsx'),
-    httpTransport('getSignInOptions', { orgId: BUSY_ORG_ID }),
   ]);
   await preview.waitForRequestsIdle();
+  startStandInBank(context);
 
   printLogins();
   console.log(`\nCountersign is ready at ${PREVIEW_URL} (Ctrl-C stops it)`);

@@ -47,7 +47,7 @@ export const browserDevice: Omit<Device, 'pushChannel'> = {
   secureStorage,
   biometrics,
   alerts,
-  copyText: (text) => void navigator.clipboard.writeText(text),
+  copyText: (text) => navigator.clipboard.writeText(text),
   onConnectivityChange,
   onLifecycleChange: (listener) => subscribeToEvent('lifecycle', listener),
   onLinkOpened: (listener) => subscribeToEvent('link', listener),
