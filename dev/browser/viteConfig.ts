@@ -9,11 +9,15 @@ const MODULE_TYPES = { '.js': 'jsx' } as const;
 const WORKLET_LIBRARIES =
   /node_modules\/react-native-(actions-sheet|gesture-handler|reanimated|worklets)\/.*\.js$/;
 
+// Babel is slow, and most files in those libraries define no worklet.
+const WORKLET_SYNTAX =
+  /['"]worklet['"]|\b(use(Animated|Derived)\w+|with(Spring|Timing)|\w+OnUI\w*)\(/;
+
 /** Runs the Babel plugin that Metro runs for Reanimated. */
 const workletsPlugin: Plugin = {
   name: 'worklets',
   transform: {
-    filter: { id: WORKLET_LIBRARIES },
+    filter: { id: WORKLET_LIBRARIES, code: WORKLET_SYNTAX },
     async handler(source, filename) {
       const result = await transformAsync(source, {
         filename,
