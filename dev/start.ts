@@ -39,31 +39,41 @@ function printLogins(): void {
   }
 }
 
-async function servePreview(interruption: AbortSignal): Promise<number> {
-  const context = getEmulatorContext();
+/** Resolves once the app and its libraries have been compiled. */
+async function startPreview(): Promise<void> {
   const preview = await createServer(createViteConfig('development'));
+  await preview.listen();
+  await preview.warmupRequest('/index.tsx');
+  await preview.waitForRequestsIdle();
+}
+
+async function startBackend(): Promise<void> {
+  const context = getEmulatorContext();
   // Imported late, because the library prints a notice that would bury a start-up error.
   const { startIdentityProvider } = await import('./identityProvider');
-  await preview.listen();
   await Promise.all([
     startIdentityProvider(),
     loadSampleData(context),
     warmFunctions(),
-    preview.warmupRequest('/index.tsx'),
   ]);
-  await preview.waitForRequestsIdle();
   startStandInBank(context);
-
-  printLogins();
-  console.log(`\nCountersign is ready at ${PREVIEW_URL} (Ctrl-C stops it)`);
-  await once(interruption, 'abort');
-  return 0;
 }
 
 async function startDevelopment(): Promise<void> {
   await requireFreePort(PORTS.preview, 'app preview');
   await requireFreePort(PORTS.identityProvider, 'identity provider');
-  await runWithEmulators(['auth', 'firestore', 'functions'], servePreview);
+  // Compiles while the emulators start.
+  const previewReady = startPreview();
+  await runWithEmulators(
+    ['auth', 'firestore', 'functions'],
+    async (interruption) => {
+      await Promise.all([previewReady, startBackend()]);
+      printLogins();
+      console.log(`\nCountersign is ready at ${PREVIEW_URL} (Ctrl-C stops it)`);
+      await once(interruption, 'abort');
+      return 0;
+    }
+  );
 }
 
 startDevelopment().catch(exitWithError);

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Replaces the action of Android's Back button while `onBack` is not null. */
 export function useBackHandler(onBack: (() => void) | null): void {
-  const isEnabled = onBack !== null;
+  const isEnabled = onBack !== null && Platform.OS === 'android';
   const handleBack = useEffectEvent(() => {
     onBack?.();
     return true;

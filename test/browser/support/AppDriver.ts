@@ -81,11 +81,15 @@ export class AppDriver {
     this.gestureCount += 1;
     await this.getRow(text).hover();
     const { x, y, width, height } = await this.getRow(text).boundingBox();
+    // On a busy page the first move could arrive late enough to count as a long press.
+    await this.page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(resolve))
+    );
     await this.page.mouse.down();
     await this.page.mouse.move(
       x + width / 2 + (direction === 'right' ? 140 : -140),
       y + height / 2,
-      { steps: 8 }
+      { steps: 4 }
     );
     await this.page.mouse.up();
   }
