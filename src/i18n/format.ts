@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { th } from 'date-fns/locale/th';
 import {
+  getDateInZone,
   getFractionDigits,
   isIban,
   toLocalDate,
@@ -24,7 +25,7 @@ export interface Formatter {
   formatShortDate(date: PlainDate, today: PlainDate): string;
   /** Uses the device's zone unless `timeZone` is given. */
   formatTime(time: Timestamp, timeZone?: string): string;
-  formatDateTime(time: Timestamp): string;
+  formatDateTime(time: Timestamp, timeZone?: string): string;
 }
 
 // `new Date(plainDate)` is midnight in UTC.
@@ -103,8 +104,12 @@ export function createFormatter(locale: Locale): Formatter {
         ? monthDayFormat.format(new Date(date))
         : formatDate(date),
     formatTime,
-    formatDateTime: (time) =>
-      `${formatDate(toPlainDate(new Date(time)))} ${formatTime(time)}`,
+    formatDateTime(time, timeZone) {
+      const date = timeZone
+        ? getDateInZone(time, timeZone)
+        : toPlainDate(new Date(time));
+      return `${formatDate(date)} ${formatTime(time, timeZone)}`;
+    },
   };
 }
 

@@ -3,7 +3,7 @@ import {
   selectIsOffline,
   useConnectionStore,
 } from '../../stores/connectionStore';
-import type { StoredSession } from '../../stores/profileStore';
+import { useProfileStore, type StoredSession } from '../../stores/profileStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { RETRY_DELAY_MS, sleep } from '../async';
 import type { CacheService } from '../data/CacheService';
@@ -96,6 +96,10 @@ export class EntitlementMonitor {
     onListenerRefused: () => void
   ): Promise<void> {
     this.entitledUser = user;
+    // Single sign-on needs no typed user ID, so Sign-in remembers the record's.
+    useProfileStore.setState({
+      lastLogin: { orgId: user.orgId, userId: user.userId },
+    });
     while (this.entitledUser === user && !(await this.updateClaims(user))) {
       await sleep(RETRY_DELAY_MS);
     }

@@ -97,3 +97,14 @@ test('an activation code links single sign-on', async () => {
   await app.tapButton('Not now');
   await app.expectHome();
 });
+
+test('a user who never typed a user ID can return with biometrics', async () => {
+  await onboardSsoUser(team.admin, subject, 'Astrid Moen', ['viewer']);
+  await app.completeSso(subject);
+  await app.tapButton('Enable');
+  await app.answerPrompt();
+  await app.signOut();
+
+  await app.confirmWithFaceId('Sign in');
+  await app.expectHome();
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Account } from '../../../../domain';
+import { useMember } from '../../../hooks/useMember';
 import { formatAccountNumber, useFormat } from '../../../i18n';
 import { AppText, Card, CopyRow, DetailRow, LargeAmount } from '../../ui';
 
@@ -10,6 +11,7 @@ interface AccountHeroProps {
 
 export function AccountHero({ account }: AccountHeroProps): ReactElement {
   const { t } = useTranslation();
+  const { timeZone } = useMember().organization;
   const { formatMoney, formatDateTime } = useFormat();
   const { availableBalance, ledgerBalance, currency, updatedAt } = account;
   return (
@@ -32,7 +34,7 @@ export function AccountHero({ account }: AccountHeroProps): ReactElement {
       {updatedAt !== null && (
         <DetailRow
           label={t('balances.reportedAt')}
-          value={formatDateTime(updatedAt)}
+          value={formatDateTime(updatedAt, timeZone)}
         />
       )}
       <CopyRow
