@@ -37,7 +37,7 @@ function handleLifecycleChange(
   state: LifecycleState
 ): void {
   if (state === 'background') {
-    services.cache.saveCache();
+    services.cache.saveCache('background');
   } else if (state === 'active') {
     checkTimeouts(services);
     void refreshBiometrics(services);

@@ -20,6 +20,8 @@ import {
 const CACHE_ITEM = 'cache';
 const CACHE_KEY_ITEM = 'cacheKey';
 const SAVE_DELAY_MS = 1000;
+// Encrypting blocks the JavaScript thread, so long lists wait until the app is off screen.
+const MAX_LIST_LENGTHS = { foreground: 50, background: 200 };
 
 /** Keeps what has arrived from the server, and takes the rest from the cache. */
 function fillMissingData(current: DataState, cached: DataState): DataState {
@@ -62,11 +64,14 @@ export class CacheService {
       }
     });
     useDataStore.subscribe(() => {
-      this.saveTimer ??= setTimeout(() => this.saveCache(), SAVE_DELAY_MS);
+      this.saveTimer ??= setTimeout(
+        () => this.saveCache('foreground'),
+        SAVE_DELAY_MS
+      );
     });
   }
 
-  saveCache(): void {
+  saveCache(appState: keyof typeof MAX_LIST_LENGTHS): void {
     if (selectIsLive(useConnectionStore.getState())) {
       this.markCurrent();
     }
@@ -78,7 +83,11 @@ export class CacheService {
     const data = useDataStore.getState();
     if (session && user && phase === 'entitled' && data.cachedAt !== null) {
       void this.enqueueOperation(() =>
-        this.writeContent({ user, data }, session.id)
+        this.writeContent(
+          { user, data },
+          session.id,
+          MAX_LIST_LENGTHS[appState]
+        )
       );
     }
   }
@@ -122,7 +131,8 @@ export class CacheService {
 
   private async writeContent(
     content: CacheContent,
-    sessionId: string
+    sessionId: string,
+    maxListLength: number
   ): Promise<void> {
     const { storage, secureStorage } = this.device;
     let key = await secureStorage.getItem(CACHE_KEY_ITEM);
@@ -133,8 +143,11 @@ export class CacheService {
     const keys = { encryptionKey: hex.decode(key), sessionId };
     await storage.setItem(
       CACHE_ITEM,
-      encryptCache(content, keys, (byteCount) =>
-        this.device.getRandomBytes(byteCount)
+      encryptCache(
+        content,
+        keys,
+        (byteCount) => this.device.getRandomBytes(byteCount),
+        maxListLength
       )
     );
   }

@@ -19,7 +19,7 @@ export const CACHE_KEY_BYTE_COUNT = 32;
 export const MAX_CACHE_BYTE_COUNT = 1_000_000;
 
 const FORMAT_VERSION = 1;
-const MAX_LIST_LENGTH = 200;
+
 /** A screen's query result is kept whole or not at all, so it gets more room. */
 const QUERY_LENGTH_FACTOR = 10;
 
@@ -72,7 +72,8 @@ function getAssociatedData({ sessionId }: CacheKeys): Uint8Array {
 export function encryptCache(
   content: CacheContent,
   keys: CacheKeys,
-  getRandomBytes: (byteCount: number) => Uint8Array
+  getRandomBytes: (byteCount: number) => Uint8Array,
+  maxListLength: number
 ): string {
   const nonce = getRandomBytes(xchacha20poly1305.nonceLength);
   const cipher = xchacha20poly1305(
@@ -80,7 +81,7 @@ export function encryptCache(
     nonce,
     getAssociatedData(keys)
   );
-  return [nonce, cipher.encrypt(serializeContent(content, MAX_LIST_LENGTH))]
+  return [nonce, cipher.encrypt(serializeContent(content, maxListLength))]
     .map((bytes) => base64.encode(bytes))
     .join('.');
 }

@@ -25,8 +25,11 @@ function buildContent(payments) {
 }
 
 function encryptPayments(payments) {
-  return encryptCache(buildContent(payments), keys, (byteCount) =>
-    Uint8Array.from(randomBytes(byteCount))
+  return encryptCache(
+    buildContent(payments),
+    keys,
+    (byteCount) => Uint8Array.from(randomBytes(byteCount)),
+    200
   );
 }
 
