@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { DatabaseService } from '../services/firebase/DatabaseService';
 import type { Watch } from '../services/firebase/watch';
+import { useConnectionStore } from '../stores/connectionStore';
 import { storeQueryResult, useDataStore } from '../stores/dataStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { useServices } from './useServices';
@@ -12,8 +13,8 @@ interface LiveQuery<T> {
 }
 
 /**
- * Listens while mounted, and keeps the result for offline use. `key` must
- * identify the query; a null key listens to nothing.
+ * Listens while mounted and connected, and keeps the result for offline use.
+ * `key` must identify the query; a null key listens to nothing.
  */
 export function useLiveQuery<T>(
   key: string | null,
@@ -24,10 +25,11 @@ export function useLiveQuery<T>(
   const cachedData = useDataStore((state) =>
     key === null ? undefined : (state.queryResults[key] as T | undefined)
   );
+  const isConnected = useConnectionStore((state) => state.isConnected);
   const getWatch = useEffectEvent(() => createWatch(database));
 
   useEffect(() => {
-    if (key === null) {
+    if (key === null || !isConnected) {
       return undefined;
     }
     return getWatch()({
@@ -40,7 +42,7 @@ export function useLiveQuery<T>(
       },
       onRefused: () => setLatest({ key, data: undefined, isRefused: true }),
     });
-  }, [key]);
+  }, [key, isConnected]);
 
   const current = latest?.key === key ? latest : undefined;
   return {

@@ -1,5 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   computeReportingTotal,
@@ -25,7 +25,7 @@ function listBalances(
   );
 }
 
-export function ReportingTotal({
+export const ReportingTotal = memo(function ReportingTotalView({
   accounts,
 }: ReportingTotalProps): ReactElement {
   const { t } = useTranslation();
@@ -91,4 +91,4 @@ export function ReportingTotal({
       )}
     </>
   );
-}
+});
