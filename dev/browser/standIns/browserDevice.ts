@@ -27,11 +27,12 @@ function onConnectivityChange(
 ): Unsubscribe {
   const subscription = new AbortController();
   for (const name of ['online', 'offline']) {
-    window.addEventListener(name, () => listener(navigator.onLine), {
+    window.addEventListener(name, () => listener(name === 'online'), {
       signal: subscription.signal,
     });
   }
-  listener(navigator.onLine);
+  // The emulators are local, so a host without a network still counts as connected.
+  listener(true);
   return () => subscription.abort();
 }
 

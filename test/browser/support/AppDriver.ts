@@ -167,8 +167,13 @@ export class AppDriver {
     return this.page.evaluate((name) => sessionStorage.getItem(name), key);
   }
 
-  setOffline(isOffline) {
-    return this.page.context().setOffline(isOffline);
+  async setOffline(isOffline) {
+    await this.page.context().setOffline(isOffline);
+    // Chromium sends no event on a host that has no network to lose.
+    await this.page.evaluate(
+      (name) => dispatchEvent(new Event(name)),
+      isOffline ? 'offline' : 'online'
+    );
   }
 
   restartApp() {
