@@ -92,7 +92,10 @@ export function PaymentRows({
           <LoadingState />
         )
       }
-      onEndReached={() => nextWindow && sync.growWindow(nextWindow)}
+      // A hidden list has no height, so it reports its end without any scrolling.
+      onEndReached={() =>
+        nextWindow && navigation.isFocused() && sync.growWindow(nextWindow)
+      }
       onTouchStart={() => setTouching('touch', true)}
       onTouchEnd={() => setTouching('touch', false)}
       onTouchCancel={() => setTouching('touch', false)}
